@@ -1,0 +1,5 @@
+# NativeWind resolves its runtime from the top of node_modules.
+nodeLinker: hoisted
+onlyBuiltDependencies:
+  - esbuild
+  - unrs-resolver
