@@ -1,0 +1,40 @@
+import type { ExpoConfig } from "expo/config";
+
+const INTER_WEIGHTS = { 300: "Light", 400: "Regular", 500: "Medium", 600: "SemiBold", 700: "Bold" };
+const interFiles = Object.entries(INTER_WEIGHTS).map(([weight, name]) => ({
+  path: `./node_modules/@expo-google-fonts/inter/${weight}${name}/Inter_${weight}${name}.ttf`,
+  weight: Number(weight),
+}));
+
+const config: ExpoConfig = {
+  name: "Call Manager",
+  slug: "call-manager-dialer",
+  version: "1.0.0",
+  scheme: "callmanager",
+  platforms: ["android", "web"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  android: {
+    package: "app.callmanager.dialer",
+    adaptiveIcon: {
+      foregroundImage: "./assets/icon-mark.png",
+      monochromeImage: "./assets/icon-mark.png",
+      backgroundColor: "#0057FF",
+    },
+  },
+  web: { output: "single", favicon: "./assets/icon.png" },
+  plugins: [
+    "expo-router",
+    "expo-sqlite",
+    "expo-localization",
+    ["expo-font", { android: { fonts: [{ fontFamily: "Inter", fontDefinitions: interFiles }] } }],
+    [
+      "expo-splash-screen",
+      { image: "./assets/icon.png", imageWidth: 120, backgroundColor: "#F8FAFF", dark: { backgroundColor: "#0D0F14" } },
+    ],
+  ],
+  experiments: { reactCompiler: true },
+};
+
+export default config;

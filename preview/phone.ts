@@ -1,0 +1,7 @@
+import { createHandset } from "./handset";
+
+/** The browser's one simulated phone: the handset, then a stand-in for each native module. */
+export const handset = createHandset({
+  storage: localStorage,
+  region: new Intl.Locale(navigator.language).maximize().region,
+});

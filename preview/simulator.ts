@@ -1,0 +1,26 @@
+import type { PermissionName } from "./permissions";
+import { handset } from "./phone";
+
+/** What the control panel and the browser tests drive, as `window.simulator`. */
+export const simulator = {
+  now: handset.now,
+  advance: handset.advance,
+  async reboot(options?: { offForMs?: number }) {
+    await handset.reboot(options);
+    await handset.openApp();
+  },
+  setOnline: (online: boolean) => handset.store.setState({ online }),
+  setLocked: handset.setLocked,
+  async setSimCount(simCount: number) {
+    handset.store.setState({ simCount });
+    await handset.resume();
+  },
+  async setPermission(name: PermissionName, granted: boolean) {
+    handset.permissions.set(name, granted ? "granted" : "denied");
+    await handset.resume();
+  },
+  notifications: () =>
+    handset.shade.entries().map(({ id, title, body, priority, actions }) => ({ id, title, body, priority, actions })),
+  press: handset.shade.press,
+  vibrations: () => handset.store.getState().vibrations,
+};

@@ -1,0 +1,3 @@
+import { handset } from "@/preview/phone";
+
+export const onForeground = handset.onResume;
