@@ -1,8 +1,9 @@
 import type { PermissionName } from "./permissions";
-import { handset } from "./phone";
+import { handset, simulatedTelecom } from "./phone";
 
 /** What the control panel and the browser tests drive, as `window.simulator`. */
 export const simulator = {
+  ...simulatedTelecom.controls,
   now: handset.now,
   advance: handset.advance,
   async reboot(options?: { offForMs?: number }) {

@@ -1,0 +1,3 @@
+import { simulatedTelecom } from "@/preview/phone";
+
+export const telecom = simulatedTelecom.connect();
