@@ -1,32 +1,36 @@
-import { casual, GB } from "chrono-node/en";
-import { splitClauses } from "./clauses";
-import type { ActionItem, ActionKind, Due, NoteContext, Region } from "./types";
+import { readClauses } from "./clauses";
+import { resolveDue } from "./time/resolve";
+import type { ActionItem, Due, NoteContext, Region } from "./types";
 
-const KINDS: [ActionKind, RegExp][] = [
-  ["callback", /^(call|ring|phone|cb|c\/b)\b/i],
-  ["followup", /^(follow up|chase|f\/u|check in)\b/i],
-  ["todo", /^(send|email|book|order|prepare|draft|pay|update)\b/i],
-];
-const kinds = new Map<string, ActionKind | undefined>();
+export { forgetCachedClauses } from "./cache";
 
-export function forgetCachedClauses(): void {
-  kinds.clear();
-}
-
-export function findDue(clause: string, { at, locale }: Region & { at: Date }): Due | null {
-  const words = clause.slice(0, 120).replace(/\btmrw\b/i, "tomorrow");
-  const [found] = (locale === "en-US" ? casual : GB).parse(words, at, { forwardDate: true });
-  return found ? { at: found.start.date(), hasTime: found.start.isCertain("hour") } : null;
-}
-
-export function findActionItems(text: string, { writtenAt, ...region }: NoteContext): ActionItem[] {
-  if (kinds.size > 1000) kinds.clear();
-  return splitClauses(text).flatMap(({ text: source, start }, index) => {
-    if (!kinds.has(source)) kinds.set(source, KINDS.find(([, opening]) => opening.test(source))?.[0]);
-    const kind = kinds.get(source);
-    if (!kind) return [];
-    const title = kind === "callback" ? "Call back" : source.charAt(0).toUpperCase() + source.slice(1, 120);
-    const due = findDue(source, { ...region, at: writtenAt(start) });
-    return [{ key: `${kind}:${index}`, kind, owner: "me" as const, title, source, start, due }];
+/** What is still to be done, in the order of the note. It is cheap enough to call on every keystroke. */
+export function findActionItems(text: string, context: NoteContext): ActionItem[] {
+  const clauses = readClauses(text);
+  const hasStatedAction = clauses.some(({ action }) => action && !action.implied);
+  const uses = new Map<string, number>();
+  return clauses.flatMap(({ action, due, start, end }) => {
+    // Beside a stated action, an undated "wants a quote" is only its background.
+    if (!action || (action.implied && !due && hasStatedAction)) return [];
+    const { kind, owner, title } = action;
+    const name = `${owner}:${title.toLowerCase()}`;
+    const use = (uses.get(name) ?? 0) + 1;
+    uses.set(name, use);
+    return {
+      key: `${use}:${name}`,
+      kind,
+      owner,
+      title,
+      source: text.slice(start, end),
+      start,
+      due: due && resolveDue(due.when, context.writtenAt(due.offset), context),
+    };
   });
+}
+
+/** When a clause written at `at` is due, whether or not it reads as an action. */
+export function findDue(clause: string, { at, ...region }: Region & { at: Date }): Due | null {
+  const dated = readClauses(clause).filter(({ due }) => due);
+  const due = (dated.find(({ action }) => action) ?? dated[0])?.due;
+  return due ? resolveDue(due.when, at, region) : null;
 }

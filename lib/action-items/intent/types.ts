@@ -1,0 +1,37 @@
+import type { Word } from "../text/words";
+import type { ActionKind, ActionOwner } from "../types";
+
+/** What the piece before lends to this one. */
+export type Carry =
+  | "nothing"
+  /** "He'll sign and post it": a bare verb is part of their promise. */
+  | "their promise"
+  /** "She's away, will ring us": a missing subject may be them. */
+  | "their subject"
+  /** "They buy and sell vans": a bare verb is part of a statement. */
+  | "statement"
+  /** "Rang and set it up": a verb that could be in the past is. */
+  | "past";
+
+/** A clause with its due time taken out. */
+export interface Phrase {
+  words: Word[];
+  /** The first word after any openers. */
+  lead: number;
+  timed: boolean;
+  hasDeadline: boolean;
+  mentionsPast: boolean;
+  carry: Carry;
+}
+
+export interface Intent {
+  kind: ActionKind;
+  owner: ActionOwner;
+  /** The index of the word that names the action. */
+  verb: number;
+  /** The index at which the title starts, and words to put before it. */
+  titleFrom: number;
+  titleLead?: string;
+  /** Only hinted at, so it gives way to an action that is spelt out. */
+  implied?: boolean;
+}

@@ -1,0 +1,223 @@
+import { DOUBTFUL_MONTHS, DOUBTFUL_WEEKDAYS, MONTHS, PART_HOURS, WEEKDAYS } from "../lexicon/calendar";
+import { DETERMINERS } from "../lexicon/grammar";
+import { looksLikeTime, plainAt } from "../text/word-classes";
+import {
+  addWorkingDays,
+  FRIDAY,
+  inMonthAhead,
+  inNextWeek,
+  MONDAY,
+  monthsUntil,
+  nextDateOfMonth,
+  onOrAfter,
+  SATURDAY,
+  WEDNESDAY,
+  writtenDate,
+} from "./calendar";
+import { followsTimePreposition, standsAlone } from "./guards";
+import type { Surroundings, TimeRule, When } from "./types";
+
+const WEEKDAY = [...WEEKDAYS, ...DOUBTFUL_WEEKDAYS].join("|");
+const MONTH = [...MONTHS, ...DOUBTFUL_MONTHS].join("|");
+const PART = Object.keys(PART_HOURS)
+  .sort((a, b) => b.length - a.length)
+  .join("|");
+const DATE = "[0-3]?\\d(?:st|nd|rd|th)?";
+const YEAR = "(?: (?:, )?(20[2-9]\\d))?";
+const COUNT = "\\d{1,3}(?:\\.5)?|an?|(?:a )?couple(?: of)?|(?:a )?few";
+const EDGE = "end|start|beginning|early|mid|middle|late|later";
+
+const indexIn = (names: string[], word = "") => names.findIndex((name) => name.startsWith(word));
+const inDays = (days: number): When => ({ day: (today) => today + days });
+const onDate = (text: string): When => ({ day: (today, locale) => writtenDate(text, today, locale), dated: true });
+
+export function countOf(text = "1"): number {
+  if (text.includes("couple")) return 2;
+  return text.includes("few") ? 3 : parseFloat(text) || (/^\d/.test(text) ? 0 : 1);
+}
+
+function offsetBy(count: number, unit: string): When {
+  if (/^(?:working|business)/.test(unit)) return { day: (today) => addWorkingDays(today, count) };
+  if (/^[my]/.test(unit))
+    return { day: (today) => inMonthAhead(today, Math.floor(count * (unit.startsWith("y") ? 12 : 1))) };
+  return inDays(Math.floor(count * (unit.startsWith("w") ? 7 : unit.startsWith("f") ? 14 : 1)));
+}
+
+/** Picks among the start, middle and end of a week or month. */
+function atEdge(edge: string | undefined, start: number, middle: number, end: number): number {
+  if (edge?.startsWith("mid")) return middle;
+  return edge === "end" || edge?.startsWith("late") ? end : start;
+}
+
+function namedDate(date: string, month: string, year: string | undefined, around: Surroundings): When | null {
+  const isOrdinary = /^(?:may|march|april|june|august|jan|mar|jun)$/.test(month) && /^\d+$/.test(date);
+  // "Send May 3 samples" gives May three samples.
+  if (
+    isOrdinary &&
+    !followsTimePreposition(around) &&
+    !around.followsTime &&
+    !standsAlone(around) &&
+    !looksLikeTime(around.after)
+  )
+    return null;
+  return onDate([parseInt(date, 10), month, year].join(" ").trim());
+}
+
+function numericDate(text: string, around: Surroundings): When | null {
+  if (/^(?:of|x|size)$/.test(around.before) || text === "24/7") return null;
+  const isIntroduced = followsTimePreposition(around) || around.followsTime;
+  const isFraction = /^(?:1\/[2348]|3\/[48]|[57]\/8|\d+\/16)$/.test(text);
+  const isMeasure = /^(?:inch|in|mm|pipe|hour|day|tank|ply)$/.test(around.after);
+  if (isFraction && (isMeasure || !(isIntroduced || /^(?:back|up|call|him|her|them)$/.test(around.before))))
+    return null;
+  return isIntroduced || standsAlone(around) || looksLikeTime(around.after) ? onDate(text) : null;
+}
+
+function weekday([lead, name = "", week]: (string | undefined)[], around: Surroundings): When | null {
+  if (DOUBTFUL_WEEKDAYS.includes(name) && !lead) {
+    const isName = around.words[around.to]?.named === true && !looksLikeTime(around.after);
+    if (
+      isName ||
+      DETERMINERS.has(around.before) ||
+      !(standsAlone(around) || looksLikeTime(around.after) || followsTimePreposition(around))
+    )
+      return null;
+  }
+  const index = indexIn(WEEKDAYS, name);
+  if (week) return { day: (today) => onOrAfter(today + 1, index) + 7 };
+  if (lead === "next") return { day: (today) => inNextWeek(today, index) };
+  return { day: (today) => onOrAfter(lead === "this" ? today : today + 1, index), weekday: index };
+}
+
+function partOfDay([lead, part = ""]: (string | undefined)[], around: Surroundings): When | null {
+  const isOrdinaryWord = /^(?:am|pm|lunch|breakfast|night|cop|cob)$/.test(part);
+  const isIntroduced =
+    lead !== undefined || around.followsTime || /^(?:by|at|before|around|until)$/.test(around.before);
+  if (
+    isOrdinaryWord &&
+    !isIntroduced &&
+    !(/^[ap]m$/.test(part) && /^(?:back|up|again|him|her|them)$/.test(around.before))
+  )
+    return null;
+  if (
+    !isIntroduced &&
+    /^(?:morning|afternoon|evening)$/.test(part) &&
+    (!standsAlone(around) || around.before === "good")
+  )
+    return null;
+  const when = { partHour: PART_HOURS[part] };
+  return lead === "this" || part === "tonight" ? { ...when, ...inDays(0) } : when;
+}
+
+/** Earlier rules win, so longer phrases come first. */
+export const DAY_RULES: TimeRule[] = [
+  {
+    pattern: `yesterday|last (?:night|week|month|year|${WEEKDAY})|(?:${COUNT}) \\w+ ago`,
+    read: () => ({ past: true }),
+  },
+  { pattern: "(?:the )?day after (?:tomorrow|next)", read: () => inDays(2) },
+  {
+    pattern: `(?:in )?(?:(${COUNT}) )?(weeks?|fortnight) (?:from |on |after |this |next )?(today|now|tomorrow|${WEEKDAY})`,
+    read: ([count, unit, base = ""], { before }) => {
+      if (before === "next" || before === "this") return null;
+      const days = Math.floor(countOf(count) * (unit === "fortnight" ? 14 : 7));
+      const index = indexIn(WEEKDAYS, base);
+      return index < 0
+        ? inDays(days + Number(base === "tomorrow"))
+        : { day: (today) => onOrAfter(today + 1, index) + days };
+    },
+  },
+  { pattern: "(today|tomorrow)( week)?", read: ([day, week]) => inDays(Number(day === "tomorrow") + (week ? 7 : 0)) },
+  {
+    pattern: `(${WEEKDAY}) after next`,
+    read: ([name]) => ({ day: (today) => inNextWeek(today, indexIn(WEEKDAYS, name)) + 7 }),
+  },
+  { pattern: `(?:(this|next|coming) )?(?:coming )?(${WEEKDAY})( week(?! after))?`, read: weekday },
+  { pattern: "(?:the )?week after next", read: () => inDays(14) },
+  {
+    pattern: `(?:the )?(${EDGE}) (?:of )?(?:the )?(this |next )?week`,
+    read: ([edge, which]) => {
+      const index = atEdge(edge, MONDAY, WEDNESDAY, FRIDAY);
+      return { day: (today) => (which === "next " ? inNextWeek(today, index) : onOrAfter(today, index)) };
+    },
+  },
+  {
+    pattern: "eow|this week|before the weekend|later in the week",
+    read: () => ({ day: (today) => onOrAfter(today, FRIDAY) }),
+  },
+  { pattern: "next week", read: () => ({ ...inDays(7), nextWeek: true }) },
+  { pattern: "after the weekend", read: () => ({ day: (today) => onOrAfter(today + 1, MONDAY) }) },
+  {
+    pattern: "(this|next|the) weekend",
+    read: ([which]) => ({
+      day: (today) =>
+        which === "next" ? inNextWeek(today, SATURDAY) : Math.max(today, onOrAfter(today - 1, SATURDAY)),
+    }),
+  },
+  {
+    pattern: `(?:the )?(${EDGE}) (?:of )?(?:the )?(?:(this |next )?month|(${MONTH})(?! \\d))`,
+    read: ([edge, which, month]) => ({
+      day: (today) => {
+        const ahead = month ? monthsUntil(today, indexIn(MONTHS, month)) : Number(which === "next ");
+        const date = atEdge(edge, 1, 15, 31);
+        const day = inMonthAhead(today, ahead, date);
+        return day >= today ? day : month ? today : inMonthAhead(today, ahead + 1, date);
+      },
+    }),
+  },
+  { pattern: "eom|month end|month-end|this month", read: () => ({ day: (today) => inMonthAhead(today, 0, 31) }) },
+  { pattern: "eoy|year end|(?:the )?end of (?:the )?year", read: () => onDate("31 december") },
+  { pattern: "next (month|year)", read: ([unit = ""]) => offsetBy(1, unit) },
+  {
+    pattern: `(in |within |after |give it )?(?:about |around |another |the next )?(${COUNT})(?:(?:-| - | or | to )\\d+)? ?((?:working|business) days?|days?|d|weeks?|wks?|w|fortnight|months?|mo|mths?|years?)(?:'s)?( time| from now)?`,
+    read: ([lead, count, unit = "", tail], around) => {
+      const isBareOffset =
+        standsAlone(around) && /^(?:up|back|again|chase|call|recheck|review|recall|him|her|them)$/.test(around.before);
+      return lead || tail || isBareOffset ? offsetBy(countOf(count), unit) : null;
+    },
+  },
+  {
+    pattern: `(?:the )?(${DATE})(?: of |[ -])?(${MONTH}|feb|apr|jul|aug|sept?|oct|nov|dec)${YEAR}`,
+    read: ([date = "", month = "", year], around) => namedDate(date, month, year, around),
+  },
+  {
+    pattern: `(${MONTH}) (?:the )?(${DATE})(?! [ap]m )${YEAR}`,
+    read: ([month = "", date = "", year], around) => namedDate(date, month, year, around),
+  },
+  {
+    pattern: `(?:in|next) (${MONTH})(?! \\d)`,
+    read: ([month], around) =>
+      standsAlone(around)
+        ? { day: (today) => inMonthAhead(today, monthsUntil(today, indexIn(MONTHS, month)) || 12, 1) }
+        : null,
+  },
+  { pattern: "(20\\d\\d-\\d\\d-\\d\\d)", read: ([text = ""]) => onDate(text) },
+  { pattern: "(\\d\\d?([/.-])\\d\\d?\\2(?:20)?\\d\\d)", read: ([text = ""]) => onDate(text.replace(/[.-]/g, "/")) },
+  { pattern: "(\\d\\d?/\\d\\d?)", read: ([text = ""], around) => numericDate(text, around) },
+  {
+    pattern: `(?:(the |w/c )?(${DATE}))( of (?:the |this )?month| (?:of )?next month)?`,
+    read: ([lead, text = "", month], around) => {
+      const date = parseInt(text, 10);
+      const isIntroduced = lead !== undefined || around.followsTime || followsTimePreposition(around);
+      if (
+        /^\d+$/.test(text) ||
+        !isIntroduced ||
+        around.after === "thing" ||
+        !(standsAlone(around) || looksLikeTime(around.after))
+      )
+        return null;
+      // "Call Jo tomorrow first" puts things in order.
+      if (!lead && !/^\d/.test(around.words[around.from]?.shown ?? "") && plainAt(around.words, around.from) === "1st")
+        return null;
+      return {
+        day: (today) => (month?.includes("next") ? inMonthAhead(today, 1, date) : nextDateOfMonth(today, date)),
+        dated: true,
+      };
+    },
+  },
+  {
+    pattern: `(?:(this|in the|early|later this) )?(${PART})`,
+    read: ([lead, part], around) => partOfDay([lead?.replace("later ", ""), part], around),
+  },
+  { pattern: "asap|later(?: on)?(?! than)|soon|right away|straight away|as soon as possible", read: () => ({}) },
+];

@@ -1,0 +1,47 @@
+import { PLACES, ZONES } from "../lexicon/calendar";
+import {
+  ADVERBS,
+  CONNECTORS,
+  CORRECTIONS,
+  DETERMINERS,
+  PREPOSITIONS,
+  SUBJECT_PRONOUNS,
+  SUBORDINATORS,
+} from "../lexicon/grammar";
+import { PRICE_WORDS } from "../lexicon/nouns";
+import { looksLikeTime, plainAt } from "../text/word-classes";
+import type { Surroundings } from "./types";
+
+const WORD_LISTS = [
+  PREPOSITIONS,
+  CONNECTORS,
+  SUBORDINATORS,
+  SUBJECT_PRONOUNS,
+  ADVERBS,
+  CORRECTIONS,
+  DETERMINERS,
+  ZONES,
+  PLACES,
+];
+
+/** A number is a time only if it counts nothing: "at 4 about the roof", but not "at 4 Elm Road" or "at 4 per metre". */
+export function standsAlone({ after }: Surroundings): boolean {
+  if (/^(?:per|of|each|a|an|days?|weeks?|months?|hours?|minutes|year)$/.test(after)) return false;
+  return (
+    /^(?:|[,:-]|or|ish|next|not|latest|instead|ok|thanks|local|new)$/.test(after) ||
+    (looksLikeTime(after) && !/^\d+$/.test(after)) ||
+    WORD_LISTS.some((list) => list.has(after))
+  );
+}
+
+export function followsTimePreposition({ before }: Surroundings): boolean {
+  return /^(?:on|by|before|until|after|due|for|than|from|next|this|around)$/.test(before);
+}
+
+/** "Reduce the price by 10" and "counter at 450" name no time. */
+export function concernsPrice({ words, from, followsTime }: Surroundings): boolean {
+  if (followsTime || /^(?:send|email|call|ring|get)$/.test(plainAt(words, 0))) return false;
+  return words
+    .slice(Math.max(0, from - 4), from)
+    .some((word) => PRICE_WORDS.has(word.plain) && !(word.plain === "quote" && plainAt(words, from) !== "at"));
+}

@@ -1,0 +1,61 @@
+import { PART_HOURS, TIME_LEADS } from "../lexicon/calendar";
+import { lineOf, looksLikeTime, plainAt } from "../text/word-classes";
+import type { Word } from "../text/words";
+import { CLOCK_RULES, ZONE_RULES } from "./clock-rules";
+import { DAY_RULES } from "./day-rules";
+import type { Mention, TimeRule } from "./types";
+
+type CompiledRule = TimeRule & { expression: RegExp };
+
+/** No time phrase is longer, and no rule sees more, so no text can make one slow. */
+const LONGEST_PHRASE = 9;
+
+const compile = (rules: TimeRule[]): CompiledRule[] =>
+  rules.map((rule) => ({ ...rule, expression: new RegExp(`^(?:${rule.pattern}) `) }));
+
+let compiled: { time: CompiledRule[]; zone: CompiledRule[] } | undefined;
+
+function mayOpenTime(plain: string): boolean {
+  return (
+    looksLikeTime(plain) ||
+    TIME_LEADS.has(plain) ||
+    /^(?:\d|right$|straight$|as$|middle$|jan$|mar$|jun$|few$|month-)/.test(plain) ||
+    plain in PART_HOURS
+  );
+}
+
+function mentionAt(words: Word[], from: number, rules: CompiledRule[], earlier: Mention[]): Mention | null {
+  const line = lineOf(words, from, from + LONGEST_PHRASE);
+  for (const { expression, read } of rules) {
+    const match = expression.exec(line);
+    if (!match) continue;
+    const to = from + match[0].split(" ").length - 1;
+    const lastEnd = earlier[earlier.length - 1]?.to;
+    const before = plainAt(words, from - 1);
+    const when = read(match.slice(1), {
+      words,
+      from,
+      to,
+      before,
+      after: plainAt(words, to),
+      followsTime: lastEnd === from || (lastEnd === from - 1 && /^[,-]$/.test(before)),
+      clockSeen: earlier.some((mention) => mention.when.clock),
+    });
+    if (when) return { when, from, to };
+  }
+  return null;
+}
+
+/** Every time phrase in a clause, in order. */
+export function findMentions(words: Word[]): Mention[] {
+  compiled ??= { time: compile([...DAY_RULES, ...CLOCK_RULES]), zone: compile(ZONE_RULES) };
+  const mentions: Mention[] = [];
+  for (let at = 0; at < words.length;) {
+    const mention =
+      (mayOpenTime(plainAt(words, at)) ? mentionAt(words, at, compiled.time, mentions) : null) ??
+      (mentions[mentions.length - 1]?.to === at ? mentionAt(words, at, compiled.zone, mentions) : null);
+    if (mention) mentions.push(mention);
+    at = mention?.to ?? at + 1;
+  }
+  return mentions;
+}
