@@ -3,3 +3,5 @@ nodeLinker: hoisted
 onlyBuiltDependencies:
   - esbuild
   - unrs-resolver
+patchedDependencies:
+  expo-speech-recognition@3.1.3: patches/expo-speech-recognition@3.1.3.patch
