@@ -1,0 +1,44 @@
+import { Tabs } from "expo-router";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Icon, type IconName } from "@/components/ui/icon";
+import { screenLayout } from "@/components/ui/screen-boundary";
+import { Text } from "@/components/ui/text";
+import { useNeutrals, useTone } from "@/hooks/use-theme";
+
+function tab(title: string, icon: IconName) {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ color }: { color: string }) => <Icon name={icon} size={26} color={color} />,
+    tabBarLabel: ({ color }: { color: string }) => (
+      <Text maxFontSizeMultiplier={1.2} className="text-[11px] font-semibold leading-[15px]" style={{ color }}>
+        {title}
+      </Text>
+    ),
+  };
+}
+
+export default function TabsLayout() {
+  const { surface, line, muted } = useNeutrals();
+  const primary = useTone("primary");
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs
+      screenLayout={screenLayout}
+      screenOptions={{
+        headerShown: false,
+        tabBarLabelPosition: "below-icon",
+        tabBarActiveTintColor: primary.ink,
+        tabBarInactiveTintColor: muted,
+        tabBarStyle: { height: 56 + insets.bottom, backgroundColor: surface, borderColor: line },
+      }}
+    >
+      <Tabs.Screen name="index" options={tab("Dialer", "dialpad")} />
+      <Tabs.Screen name="recents" options={tab("Recents", "history")} />
+      <Tabs.Screen name="contacts" options={tab("Contacts", "people")} />
+      <Tabs.Screen name="tasks" options={tab("Tasks", "task-alt")} />
+      <Tabs.Screen name="settings" options={tab("Settings", "settings")} />
+    </Tabs>
+  );
+}

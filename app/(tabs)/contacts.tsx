@@ -1,0 +1,5 @@
+import { TabScreen } from "@/components/ui/screen";
+
+export default function ContactsTab() {
+  return <TabScreen title="Contacts">{null}</TabScreen>;
+}

@@ -1,0 +1,5 @@
+import { TabScreen } from "@/components/ui/screen";
+
+export default function DialerTab() {
+  return <TabScreen title="Dialer">{null}</TabScreen>;
+}

@@ -1,0 +1,5 @@
+import { TabScreen } from "@/components/ui/screen";
+
+export default function SettingsTab() {
+  return <TabScreen title="Settings">{null}</TabScreen>;
+}

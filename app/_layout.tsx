@@ -1,0 +1,31 @@
+import { Stack } from "expo-router";
+import { useEffect } from "react";
+import { useColorScheme } from "react-native";
+
+import { RootProviders } from "@/components/root-providers";
+import { screenLayout } from "@/components/ui/screen-boundary";
+import { useRequestedScreen } from "@/hooks/use-requested-screen";
+import { useSettingsLoaded } from "@/hooks/use-settings";
+import { useNeutrals } from "@/hooks/use-theme";
+import { startApp } from "@/runtime/start";
+
+/** A page opened by a link has the tabs behind it. */
+export const unstable_settings = { anchor: "(tabs)" };
+
+function Screens() {
+  const { page } = useNeutrals();
+  useEffect(() => void startApp(), []);
+  useRequestedScreen();
+  return (
+    <Stack
+      screenLayout={screenLayout}
+      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }}
+    />
+  );
+}
+
+export default function RootLayout() {
+  const scheme = useColorScheme() === "dark" ? "dark" : "light";
+  const ready = useSettingsLoaded();
+  return <RootProviders scheme={scheme}>{ready && <Screens />}</RootProviders>;
+}

@@ -1,0 +1,26 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import { StatusBar } from "expo-status-bar";
+import type { ReactNode } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+
+import type { Scheme } from "@/constants/palette";
+import { queryClient } from "@/runtime/query-client";
+
+import { OverlayHost } from "./ui/overlay";
+import { Theme } from "./ui/theme";
+import { ToastHost } from "./ui/toast";
+
+/** What both React roots stand on. It needs a SafeAreaProvider above it, which the router brings to the app's root. */
+export function RootProviders({ scheme, children }: { scheme: Scheme; children: ReactNode }) {
+  return (
+    <GestureHandlerRootView>
+      <QueryClientProvider client={queryClient}>
+        <Theme scheme={scheme}>
+          <StatusBar style={scheme === "dark" ? "light" : "dark"} />
+          <OverlayHost>{children}</OverlayHost>
+          <ToastHost />
+        </Theme>
+      </QueryClientProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactNode } from "react";
+import { Modal } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+
+export interface OverlayProps {
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** Covers the whole screen for as long as it is mounted. */
+export function Overlay({ onDismiss, children }: OverlayProps) {
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onDismiss}>
+      <GestureHandlerRootView>{children}</GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+/** Android's own window hosts an overlay. */
+export function OverlayHost({ children }: { children: ReactNode }) {
+  return children;
+}

@@ -1,0 +1,38 @@
+import { Pressable, View } from "react-native";
+
+import { cn } from "./cn";
+import { Text } from "./text";
+
+interface SegmentedProps<Value> {
+  label: string;
+  choices: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  className?: string;
+}
+
+/** One choice out of a few, all in view. */
+export function Segmented<Value>({ label, choices, value, onChange, className }: SegmentedProps<Value>) {
+  return (
+    <View role="radiogroup" aria-label={label} className={cn("flex-row rounded-[14px] bg-line/60", className)}>
+      {choices.map((choice) => {
+        const on = choice.value === value;
+        return (
+          <Pressable
+            key={choice.label}
+            role="radio"
+            aria-checked={on}
+            onPress={() => onChange(choice.value)}
+            className="min-h-12 shrink grow p-1 active:opacity-70"
+          >
+            <View className={cn("grow items-center justify-center rounded-[10px] px-2", on && "bg-primary")}>
+              <Text variant="detail" className={cn("text-center font-semibold", on ? "text-on-primary" : "text-ink")}>
+                {choice.label}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

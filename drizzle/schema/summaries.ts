@@ -1,0 +1,27 @@
+import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
+
+import { instant, list, searchText, synced } from "./columns";
+
+/** A model's action item, with the clause of the note that supports it. */
+export interface SupportedItem {
+  title: string;
+  source: string;
+}
+
+export const summaries = sqliteTable(
+  "summaries",
+  {
+    ...synced(),
+    callId: text().notNull().unique(),
+    status: text({ enum: ["pending", "done", "failed", "skipped"] }).notNull(),
+    summary: text().notNull().default(""),
+    takeaways: list<string>(),
+    actionItems: list<SupportedItem>(),
+    noteRevision: integer().notNull(),
+    createdAt: instant().notNull(),
+    searchText: searchText(),
+  },
+  (table) => [index("summaries_by_status").on(table.status)],
+);
+
+export type Summary = typeof summaries.$inferSelect;

@@ -1,0 +1,17 @@
+import { createContext, useContext } from "react";
+
+import { PALETTE, type Scheme, type Tone } from "@/constants/palette";
+
+const TINT_ALPHA: Record<Scheme, string> = { light: "1A", dark: "22" };
+
+export const ActiveScheme = createContext<Scheme>("light");
+
+export const useScheme = () => useContext(ActiveScheme);
+export const useNeutrals = () => PALETTE[useScheme()].neutrals;
+
+/** A tone's colours, with the faint tint that its icon or initial sits on. */
+export function useTone(tone: Tone) {
+  const scheme = useScheme();
+  const swatch = PALETTE[scheme].tones[tone];
+  return { ...swatch, tint: swatch.fill + TINT_ALPHA[scheme] };
+}

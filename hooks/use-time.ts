@@ -1,0 +1,21 @@
+import { useEffect, useState } from "react";
+import { useStore } from "zustand";
+
+import { locale } from "@/runtime/locale";
+import { clock } from "@/runtime/phone/clock";
+import { onForeground } from "@/runtime/phone/foreground";
+
+/** The app's time, renewed every `everyMs`. Never read the clock during a render: the result would be memoised. */
+export function useNow(everyMs = 20_000): Date {
+  const [now, setNow] = useState(clock.now);
+  useEffect(() => {
+    const renew = () => setNow(clock.now());
+    const timer = setInterval(renew, everyMs);
+    const stops = [clock.onJump(renew), onForeground(renew), () => clearInterval(timer)];
+    return () => stops.forEach((stop) => stop());
+  }, [everyMs]);
+  return now;
+}
+
+export const useLocale = () => useStore(locale);
+export const useFormats = () => useStore(locale, (state) => state.formats);

@@ -1,0 +1,60 @@
+import { eq, or, sql, type SQL } from "drizzle-orm";
+import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
+
+import { contactNumbers, contacts } from "@/drizzle/schema";
+import type { Queries } from "@/lib/database/types";
+import { numberKeyOf } from "@/lib/numbers/engine";
+
+/** Who a call, note or task is about: a contact, a bare number, or nobody known. */
+export interface Party {
+  number: string | null;
+  numberKey: string | null;
+  contactId: string | null;
+  name: string | null;
+}
+
+type PartyTable = Record<keyof Party, SQLiteColumn>;
+
+export const NOBODY: Party = { number: null, numberKey: null, contactId: null, name: null };
+
+/** Copies just the party out of a row, to write it to another. */
+export function partyOf({ number, numberKey, contactId, name }: Party): Party {
+  return { number, numberKey, contactId, name };
+}
+
+export async function identifyParty(db: Queries, number: string | null, region: string | undefined): Promise<Party> {
+  const numberKey = numberKeyOf(number, region);
+  if (!numberKey) return NOBODY;
+  const contact = await db
+    .select({ id: contacts.id, name: contacts.name })
+    .from(contactNumbers)
+    .innerJoin(contacts, eq(contacts.id, contactNumbers.contactId))
+    .where(eq(contactNumbers.numberKey, numberKey))
+    .orderBy(contacts.sortKey)
+    .get();
+  return { number, numberKey, contactId: contact?.id ?? null, name: contact?.name ?? null };
+}
+
+/** Rows about the same person, on any of their numbers. It matches nothing for a withheld caller. */
+export function isAbout(table: PartyTable, { contactId, numberKey }: Pick<Party, "contactId" | "numberKey">): SQL {
+  return (
+    or(
+      contactId ? eq(table.contactId, contactId) : undefined,
+      numberKey ? eq(table.numberKey, numberKey) : undefined,
+    ) ?? sql`0`
+  );
+}
+
+/** Columns to select beside a left join of `contacts` on the row's `contactId`. */
+export function presentIdentity(table: PartyTable) {
+  return {
+    name: sql<string | null>`coalesce(${contacts.name}, ${table.name})`,
+    photoUri: contacts.photoUri,
+  };
+}
+
+/** The contact page, which also opens for a bare number. A withheld caller has none. */
+export function partyPath({ contactId, numberKey }: Pick<Party, "contactId" | "numberKey">): string | null {
+  if (contactId) return `/contacts/${contactId}`;
+  return numberKey ? `/contacts/number?number=${encodeURIComponent(numberKey)}` : null;
+}

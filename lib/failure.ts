@@ -1,0 +1,22 @@
+/** An error whose message is written for the user, and holds no note text or number. */
+export class Refusal extends Error {}
+
+const DISK_FULL = /database or disk is full|SQLITE_FULL|ENOSPC|no space left|quota/i;
+
+function rootCause(error: unknown): unknown {
+  return error instanceof Error && error.cause ? rootCause(error.cause) : error;
+}
+
+function refusalIn(error: unknown): Refusal | undefined {
+  if (error instanceof Refusal) return error;
+  return error instanceof Error ? refusalIn(error.cause) : undefined;
+}
+
+/** What to show for an error. Other errors' own messages are never shown: drizzle's hold the values that it bound. */
+export function describeFailure(error: unknown): string {
+  const cause = rootCause(error);
+  if (!(cause instanceof Refusal) && DISK_FULL.test(String(cause))) {
+    return "The phone's storage is full. Free some space, then try again.";
+  }
+  return refusalIn(error)?.message ?? "That did not work, and nothing was changed. Try again.";
+}

@@ -1,0 +1,35 @@
+import * as z from "zod/mini";
+
+const toggle = (initial: boolean) => z.catch(z.boolean(), initial);
+const epochMs = z.catch(z.nullable(z.number()), null);
+
+/** Each field falls back alone, so one damaged value does not reset the rest. */
+export const settingsSchema = z.object({
+  onboarded: toggle(false),
+  /** First launch or the last erase. The system call log fills only the gaps after it. */
+  historyStartsAt: epochMs,
+
+  hapticLevel: z.catch(z.literal([0, 1, 2, 3]), 2),
+  hapticEvents: z.catch(z.object({ answer: toggle(true), hangup: toggle(true), conference: toggle(true) }), {
+    answer: true,
+    hangup: true,
+    conference: true,
+  }),
+  defaultSim: z.catch(z.literal([0, 1, "ask"]), 0),
+  notesOnLockScreen: toggle(false),
+
+  /** An erase sets this, and it holds until the user asks to see the phone's contacts again. */
+  contactsHidden: toggle(false),
+
+  repeatReminders: toggle(true),
+
+  autoSummary: toggle(true),
+  aiConsent: toggle(false),
+
+  syncEnabled: toggle(false),
+  lastSyncAt: epochMs,
+
+  premium: toggle(false),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;

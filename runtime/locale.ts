@@ -1,0 +1,34 @@
+import { getCalendars, getLocales } from "expo-localization";
+import { createStore } from "zustand/vanilla";
+
+import { createFormats } from "@/lib/time/formats";
+
+import { onForeground } from "./phone/foreground";
+
+function readLocale() {
+  const [{ languageTag, regionCode }] = getLocales();
+  const [{ uses24hourClock, firstWeekday, timeZone }] = getCalendars();
+  return {
+    tag: languageTag,
+    region: regionCode ?? undefined,
+    uses24HourClock: uses24hourClock,
+    /** 0 is Sunday. */
+    weekStartsOn: (firstWeekday ?? 2) - 1,
+    timeZone,
+  };
+}
+
+function withFormats(read: ReturnType<typeof readLocale>) {
+  return { ...read, formats: createFormats({ locale: read.tag, uses24HourClock: read.uses24HourClock }) };
+}
+
+/** The phone's locale, clock style and zone. A formatter keeps the zone that it was made in, so travel renews them. */
+export const locale = createStore(() => withFormats(readLocale()));
+
+onForeground(() => {
+  const { formats: _formats, ...known } = locale.getState();
+  const read = readLocale();
+  if (JSON.stringify(read) !== JSON.stringify(known)) locale.setState(withFormats(read));
+});
+
+export const homeRegion = () => locale.getState().region;

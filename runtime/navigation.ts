@@ -1,0 +1,8 @@
+import { createStore } from "zustand/vanilla";
+
+/** A route asked for from outside the router, as by a notification. It waits here until the navigator can open it. */
+export const requestedScreen = createStore<{ path: string | null }>(() => ({ path: null }));
+
+export function requestScreen(path: string): void {
+  requestedScreen.setState({ path });
+}

@@ -1,0 +1,19 @@
+import { showFailure } from "./toast";
+
+/** Each feature's start-up work, in order. One that fails does not hold up the rest. */
+const STEPS: (() => unknown)[] = [];
+
+let started = false;
+
+/** Runs once the app has drawn and the settings have loaded, so that the keypad waits for none of it. */
+export async function startApp(): Promise<void> {
+  if (started) return;
+  started = true;
+  for (const step of STEPS) {
+    try {
+      await step();
+    } catch (error) {
+      showFailure(error);
+    }
+  }
+}

@@ -1,0 +1,19 @@
+import { createStore } from "zustand/vanilla";
+
+import { describeFailure } from "@/lib/failure";
+
+export interface Toast {
+  message: string;
+  isError?: boolean;
+  action?: { label: string; run: () => unknown };
+}
+
+export const toasts = createStore<{ shown: Toast | null }>(() => ({ shown: null }));
+
+export function showToast(toast: Toast | null): void {
+  toasts.setState({ shown: toast });
+}
+
+export function showFailure(error: unknown): void {
+  showToast({ message: describeFailure(error), isError: true });
+}
