@@ -13,8 +13,7 @@ export function MomentInput({ label, part, value, onChange }: MomentInputProps) 
   const [unfinished, setUnfinished] = useState<string | null>(null);
 
   function change(typed: string) {
-    const { date, time } = { ...parts, [part]: typed };
-    const next = new Date(`${date}T${time}`);
+    const next = new Date(part === "date" ? `${typed}T${parts.time}` : `${parts.date}T${typed}`);
     const valid = !Number.isNaN(next.getTime());
     setUnfinished(valid ? null : typed);
     if (valid) onChange(next);
