@@ -1,0 +1,5 @@
+import { createLabelEngine } from "@/lib/labels/engine";
+
+import { context } from "./context";
+
+export const labelEngine = createLabelEngine(context);
