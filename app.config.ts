@@ -28,6 +28,7 @@ const config: ExpoConfig = {
     "expo-router",
     "expo-sqlite",
     "expo-localization",
+    "expo-contacts",
     ["expo-font", { android: { fonts: [{ fontFamily: "Inter", fontDefinitions: interFiles }] } }],
     [
       "expo-splash-screen",

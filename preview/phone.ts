@@ -1,3 +1,4 @@
+import { createSimulatedAddressBook } from "./address-book";
 import { createHandset } from "./handset";
 import { createSimulatedTelecom } from "./telecom";
 
@@ -7,4 +8,5 @@ export const handset = createHandset({
   region: new Intl.Locale(navigator.language).maximize().region,
 });
 
-export const simulatedTelecom = createSimulatedTelecom(handset);
+export const simulatedAddressBook = createSimulatedAddressBook(handset);
+export const simulatedTelecom = createSimulatedTelecom(handset, simulatedAddressBook.lookUp);

@@ -1,9 +1,10 @@
 import type { PermissionName } from "./permissions";
-import { handset, simulatedTelecom } from "./phone";
+import { handset, simulatedAddressBook, simulatedTelecom } from "./phone";
 
 /** What the control panel and the browser tests drive, as `window.simulator`. */
 export const simulator = {
   ...simulatedTelecom.controls,
+  ...simulatedAddressBook.controls,
   now: handset.now,
   advance: handset.advance,
   async reboot(options?: { offForMs?: number }) {

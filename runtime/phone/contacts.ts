@@ -1,0 +1,1 @@
+export * as contactsApi from "expo-contacts";

@@ -1,0 +1,3 @@
+import { simulatedAddressBook } from "@/preview/phone";
+
+export const contactsApi = simulatedAddressBook.api;
