@@ -1,0 +1,34 @@
+import { and, count, eq, getTableColumns, inArray, lte } from "drizzle-orm";
+
+import { contacts, tasks, type Task } from "@/drizzle/schema";
+import { isAbout, presentIdentity, type Party } from "@/lib/contacts/party";
+import type { Queries } from "@/lib/database/types";
+
+/** A task with its contact's present name and photo. */
+export type NamedTask = Task & { photoUri: string | null };
+
+/** A snoozed task is still to be done. */
+export const unfinished = () => inArray(tasks.status, ["open", "snoozed"]);
+
+export function selectNamedTasks(db: Queries) {
+  return db
+    .select({ ...getTableColumns(tasks), ...presentIdentity(tasks) })
+    .from(tasks)
+    .leftJoin(contacts, eq(contacts.id, tasks.contactId));
+}
+
+export async function readTask(db: Queries, id: string): Promise<NamedTask | null> {
+  return (await selectNamedTasks(db).where(eq(tasks.id, id)).get()) ?? null;
+}
+
+/** Soonest first. */
+export function openCallbacksTo(db: Queries, party: Pick<Party, "contactId" | "numberKey">): Promise<NamedTask[]> {
+  return selectNamedTasks(db)
+    .where(and(unfinished(), eq(tasks.type, "callback"), isAbout(tasks, party)))
+    .orderBy(tasks.dueAt);
+}
+
+export async function countOverdueCallbacks(db: Queries, now: Date): Promise<number> {
+  const overdue = and(unfinished(), eq(tasks.type, "callback"), lte(tasks.dueAt, now));
+  return (await db.select({ total: count() }).from(tasks).where(overdue).get())?.total ?? 0;
+}
