@@ -1,5 +1,6 @@
 import { createSimulatedAddressBook } from "./address-book";
 import { createHandset } from "./handset";
+import { createSimulatedSecureStore } from "./secure-store";
 import { createSimulatedTelecom } from "./telecom";
 
 /** The browser's one simulated phone: the handset, then a stand-in for each native module. */
@@ -10,3 +11,4 @@ export const handset = createHandset({
 
 export const simulatedAddressBook = createSimulatedAddressBook(handset);
 export const simulatedTelecom = createSimulatedTelecom(handset, simulatedAddressBook.lookUp);
+export const simulatedSecureStore = createSimulatedSecureStore(handset);
