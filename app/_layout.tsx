@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 import { useEffect } from "react";
 import { useColorScheme } from "react-native";
 
+import { CallChrome } from "@/components/calls/call-chrome";
 import { RootProviders } from "@/components/root-providers";
 import { screenLayout } from "@/components/ui/screen-boundary";
 import { useRequestedScreen } from "@/hooks/use-requested-screen";
@@ -17,10 +18,10 @@ function Screens() {
   useEffect(() => void startApp(), []);
   useRequestedScreen();
   return (
-    <Stack
+    <CallChrome><Stack
       screenLayout={screenLayout}
       screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }}
-    />
+    /></CallChrome>
   );
 }
 

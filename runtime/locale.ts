@@ -4,6 +4,7 @@ import { createStore } from "zustand/vanilla";
 import { createFormats } from "@/lib/time/formats";
 
 import { onForeground } from "./phone/foreground";
+import { settings } from "./settings";
 
 function readLocale() {
   const [{ languageTag, regionCode }] = getLocales();
@@ -31,4 +32,5 @@ onForeground(() => {
   if (JSON.stringify(read) !== JSON.stringify(known)) locale.setState(withFormats(read));
 });
 
-export const homeRegion = () => locale.getState().region;
+/** The SIM's country, since a phone set to American English may well have a British SIM. */
+export const homeRegion = () => settings.get().simRegion ?? locale.getState().region;

@@ -1,9 +1,11 @@
 import { Tabs } from "expo-router";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { Onboarding } from "@/components/onboarding/onboarding";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { screenLayout } from "@/components/ui/screen-boundary";
 import { Text } from "@/components/ui/text";
+import { useSetting } from "@/hooks/use-settings";
 import { useNeutrals, useTone } from "@/hooks/use-theme";
 
 function tab(title: string, icon: IconName) {
@@ -23,6 +25,8 @@ export default function TabsLayout() {
   const { surface, line, muted } = useNeutrals();
   const primary = useTone("primary");
   const insets = useSafeAreaInsets();
+  const onboarded = useSetting("onboarded");
+  if (!onboarded) return <Onboarding />;
   return (
     <Tabs
       screenLayout={screenLayout}

@@ -17,6 +17,12 @@ export const settingsSchema = z.object({
   }),
   defaultSim: z.catch(z.literal([0, 1, "ask"]), 0),
   notesOnLockScreen: toggle(false),
+  /** Remembered, so that numbers are read rightly before the SIMs have been. */
+  simRegion: z.catch(z.nullable(z.string()), null),
+  /** The call whose post-call screen has yet to open. */
+  postCallDue: z.catch(z.nullable(z.object({ callId: z.string(), endedAt: z.number() })), null),
+  /** The number last handed to another phone app, until its note is written or turned down. */
+  handedOffNumber: z.catch(z.nullable(z.string()), null),
 
   /** An erase sets this, and it holds until the user asks to see the phone's contacts again. */
   contactsHidden: toggle(false),

@@ -1,0 +1,91 @@
+import { Pressable, useWindowDimensions, View } from "react-native";
+
+import { cn } from "@/components/ui/cn";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { vibrateKey } from "@/runtime/haptics";
+
+const ROWS = ["123", "456", "789", "*0#"];
+const LETTERS: Record<string, string> = {
+  2: "ABC",
+  3: "DEF",
+  4: "GHI",
+  5: "JKL",
+  6: "MNO",
+  7: "PQRS",
+  8: "TUV",
+  9: "WXYZ",
+};
+const HOLD_CAPTIONS: Record<string, string> = { 0: "+", "*": "PAUSE", "#": "WAIT" };
+const HOLD_HINTS: Record<string, string> = { 0: "plus", 1: "voicemail", "*": "a pause", "#": "a wait" };
+
+/** The keys' width: 76 on a tall screen, and down to 52 on a short one. */
+export function useKeySize(): number {
+  const { height } = useWindowDimensions();
+  return Math.round(Math.min(76, Math.max(52, (height - 300) / 6.8)));
+}
+
+interface KeypadProps {
+  onKey: (key: string) => void;
+  /** With it, the keys also show what holding them does. */
+  onHold?: (key: string) => void;
+  /** The keys' fill. */
+  keyClassName: string;
+}
+
+function Key({ symbol, size, onKey, onHold, keyClassName }: KeypadProps & { symbol: string; size: number }) {
+  const caption = LETTERS[symbol] ?? (onHold && HOLD_CAPTIONS[symbol]);
+  const felt = (act: (key: string) => void) => () => {
+    act(symbol);
+    vibrateKey();
+  };
+  return (
+    <Pressable
+      role="button"
+      aria-label={caption ? `${symbol} ${caption}` : symbol}
+      accessibilityHint={onHold && `Hold for ${HOLD_HINTS[symbol] ?? "speed dial"}`}
+      onPress={felt(onKey)}
+      onLongPress={onHold && felt(onHold)}
+      className="w-[100px] select-none items-center py-1 active:opacity-50"
+    >
+      <View
+        className={cn("items-center justify-center rounded-full", keyClassName)}
+        style={{ width: size, height: size }}
+      >
+        <Text allowFontScaling={false} style={{ fontSize: size * 0.42, lineHeight: size * 0.48 }}>
+          {symbol}
+        </Text>
+        <View className="h-3 items-center justify-center">
+          {onHold && symbol === "1" && <Icon name="voicemail" size={14} />}
+          {caption && (
+            <Text
+              allowFontScaling={false}
+              className={cn(
+                "font-semibold leading-[12px] tracking-[1px] text-muted",
+                caption === "+" ? "text-[14px]" : caption.length > 4 || symbol === "#" ? "text-[8px]" : "text-[10px]",
+              )}
+            >
+              {caption}
+            </Text>
+          )}
+        </View>
+      </View>
+    </Pressable>
+  );
+}
+
+/** The twelve keys, for both the Dialer and the call screen. Each vibrates at the strength set in Settings. */
+export function Keypad(props: KeypadProps) {
+  const size = useKeySize();
+  return (
+    <View className="items-center">
+      {ROWS.map((row) => (
+        <View key={row} className="flex-row">
+          {[...row].map((symbol) => (
+            <Key key={symbol} symbol={symbol} size={size} {...props} />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}

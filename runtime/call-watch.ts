@@ -1,0 +1,57 @@
+import { callEngine, callPlacer } from "./calls";
+import { takeDialIntent } from "./dialer";
+import { liveCalls } from "./live-calls";
+import { requestScreen } from "./navigation";
+import { isInForeground, onForeground } from "./phone/foreground";
+import { telecom } from "./phone/telecom";
+import { refreshPhoneAccess } from "./phone-access";
+import { settings } from "./settings";
+import { showFailure } from "./toast";
+
+let postCallVisits = 0;
+
+/** For each arrival at a post-call screen, however the user got there. */
+export function postCallOpened(callId: string): void {
+  postCallVisits++;
+  Promise.all([telecom.clearNotePrompt(callId), callEngine.skipPostCall()]).catch(showFailure);
+}
+
+async function openPostCallIfDue() {
+  const { calls, callScreenShowing, locked } = telecom.getSnapshot();
+  if (calls.length > 0 || callScreenShowing || locked || !isInForeground()) return;
+  const visitsBefore = postCallVisits;
+  const callId = await callEngine.takePostCall();
+  // A notification may have opened another call's note in the meantime.
+  if (callId && postCallVisits === visitsBefore) requestScreen(`/post-call/${callId}`);
+}
+
+function mirrorHaptics() {
+  const { hapticLevel, hapticEvents } = settings.get();
+  telecom.setHapticPreferences({ level: hapticLevel, ...hapticEvents }).catch(showFailure);
+}
+
+function catchUp() {
+  // Someone who tapped a phone link wants the keypad. The last call stays in the queue.
+  const arrival = takeDialIntent() ? callEngine.skipPostCall() : openPostCallIfDue();
+  Promise.all([arrival, callEngine.fillFromLog()]).catch(showFailure);
+}
+
+/** Keeps the app in step with the phone's calls, from start-up on. */
+export async function watchCalls(): Promise<void> {
+  telecom.addListener("onJournalAppended", () => void callEngine.drainJournal().catch(showFailure));
+  telecom.addListener("onDialIntent", catchUp);
+  liveCalls.subscribe((snapshot, before) => {
+    if (snapshot.calls.length === 0 && before.calls.length > 0) callPlacer.allowRedial();
+    openPostCallIfDue().catch(showFailure);
+  });
+  settings.store.subscribe((next, before) => {
+    if (next.hapticLevel !== before.hapticLevel || next.hapticEvents !== before.hapticEvents) mirrorHaptics();
+    if (next.historyStartsAt !== before.historyStartsAt) refreshPhoneAccess().catch(showFailure);
+  });
+  onForeground(() => {
+    refreshPhoneAccess().catch(showFailure);
+    catchUp();
+  });
+  mirrorHaptics();
+  await refreshPhoneAccess().finally(catchUp);
+}
