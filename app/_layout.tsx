@@ -18,10 +18,12 @@ function Screens() {
   useEffect(() => void startApp(), []);
   useRequestedScreen();
   return (
-    <CallChrome><Stack
-      screenLayout={screenLayout}
-      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }}
-    /></CallChrome>
+    <CallChrome>
+      <Stack
+        screenLayout={screenLayout}
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }}
+      />
+    </CallChrome>
   );
 }
 

@@ -1,7 +1,8 @@
+import { watchCalls } from "./call-watch";
 import { showFailure } from "./toast";
 
 /** Each feature's start-up work, in order. One that fails does not hold up the rest. */
-const STEPS: (() => unknown)[] = [];
+const STEPS: (() => unknown)[] = [watchCalls];
 
 let started = false;
 

@@ -27,7 +27,10 @@ export async function readCall(db: Queries, id: string): Promise<ShownCall | nul
 
 /** Newest first. */
 export async function readWriteUpQueue(db: Queries): Promise<ShownCall[]> {
-  return withIdentity(db).where(eq(calls.awaitsWriteUp, true)).orderBy(desc(calls.startedAt)).limit(WRITE_UP_QUEUE_SIZE);
+  return withIdentity(db)
+    .where(eq(calls.awaitsWriteUp, true))
+    .orderBy(desc(calls.startedAt))
+    .limit(WRITE_UP_QUEUE_SIZE);
 }
 
 /** The labels of the latest call with this number that was given any. */
