@@ -48,6 +48,13 @@ export function createHandset({ storage, region = "US", realNow = Date.now }: Ha
     if (unlocking) await resumes.emit();
   }
 
+  async function powerCycle({ offForMs = 0 } = {}) {
+    await power.emit("off");
+    shade.clear();
+    moveClock(offForMs);
+    await power.emit("boot");
+  }
+
   return {
     keep,
     store,
@@ -89,12 +96,10 @@ export function createHandset({ storage, region = "US", realNow = Date.now }: Ha
       await power.emit("force-stop");
       shade.clear();
     },
-    async reboot({ offForMs = 0 } = {}) {
+    powerCycle,
+    async reboot(options?: { offForMs?: number }) {
       await power.emit("kill");
-      await power.emit("off");
-      shade.clear();
-      moveClock(offForMs);
-      await power.emit("boot");
+      await powerCycle(options);
     },
   };
 }

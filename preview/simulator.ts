@@ -7,8 +7,9 @@ export const simulator = {
   ...simulatedAddressBook.controls,
   now: handset.now,
   advance: handset.advance,
+  /** Only a reload ends the page's JavaScript, so here the app keeps its listeners and is opened again. */
   async reboot(options?: { offForMs?: number }) {
-    await handset.reboot(options);
+    await handset.powerCycle(options);
     await handset.openApp();
   },
   setOnline: (online: boolean) => handset.store.setState({ online }),

@@ -1,0 +1,24 @@
+import { AppRoot } from "@/components/app-root";
+import { CallRoot } from "@/components/call/call-root";
+
+import { HeadsUp } from "./heads-up";
+import { LockScreen } from "./lock-screen";
+import { useCallReading, useLocked } from "./use-phone";
+
+/** Stacks what Android would: the app, the lock screen over it, the call over both, then a pop-up notification. */
+export function PhoneScreen() {
+  const callInFront = useCallReading((snapshot) => snapshot.callScreenShowing);
+  const locked = useLocked();
+  const covered = callInFront || locked;
+  return (
+    <main className="relative flex min-h-0 flex-1 flex-col">
+      <div className={`isolate flex min-h-0 flex-1 flex-col ${covered ? "invisible" : ""}`}>
+        <AppRoot />
+      </div>
+      {covered && (
+        <div className="absolute inset-0 isolate flex flex-col">{callInFront ? <CallRoot /> : <LockScreen />}</div>
+      )}
+      {!locked && <HeadsUp />}
+    </main>
+  );
+}
