@@ -75,6 +75,10 @@ CREATE TABLE `notes` (
 	`text` text DEFAULT '' NOT NULL,
 	`templates` text DEFAULT '[]' NOT NULL,
 	`emoji` text,
+	`stretches` text DEFAULT '[]' NOT NULL,
+	`choices` text DEFAULT '[]' NOT NULL,
+	`followed` text DEFAULT '[]' NOT NULL,
+	`movedTaskId` text,
 	`revision` integer DEFAULT 0 NOT NULL,
 	`createdAt` integer NOT NULL,
 	`searchText` text DEFAULT '' NOT NULL
@@ -126,4 +130,12 @@ CREATE INDEX `tasks_by_status` ON `tasks` (`status`,`dueAt`);--> statement-break
 CREATE INDEX `tasks_by_number` ON `tasks` (`numberKey`);--> statement-breakpoint
 CREATE INDEX `tasks_by_contact` ON `tasks` (`contactId`);--> statement-breakpoint
 CREATE INDEX `tasks_by_call` ON `tasks` (`callId`);--> statement-breakpoint
-CREATE INDEX `tasks_by_note` ON `tasks` (`noteId`);
+CREATE INDEX `tasks_by_note` ON `tasks` (`noteId`);--> statement-breakpoint
+CREATE TABLE `templates` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`name` text NOT NULL,
+	`nextStep` text NOT NULL,
+	`delayDays` integer NOT NULL,
+	`order` integer NOT NULL
+);

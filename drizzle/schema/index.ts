@@ -5,3 +5,4 @@ export * from "./labels";
 export * from "./notes";
 export * from "./summaries";
 export * from "./tasks";
+export * from "./templates";

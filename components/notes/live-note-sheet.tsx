@@ -1,0 +1,31 @@
+import { Button } from "@/components/ui/button";
+import { Sheet } from "@/components/ui/sheet";
+import { Loaded } from "@/components/ui/states";
+import { useDraft } from "@/hooks/use-draft";
+import { subjectOfCall } from "@/lib/notes/types";
+
+import { NoteBox } from "./note-box";
+import { TemplateChips } from "./template-chips";
+
+interface LiveNoteSheetProps {
+  callId: string;
+  number: string | null;
+  onClose: () => void;
+}
+
+/** The note of a call that is still going on. The post-call screen carries on with the same draft. */
+export function LiveNoteSheet({ callId, number, onClose }: LiveNoteSheetProps) {
+  const opened = useDraft(subjectOfCall({ id: callId, number }));
+  return (
+    <Sheet title="During the call" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
+      <Loaded query={opened}>
+        {(draft) => (
+          <>
+            <NoteBox draft={draft} autoFocus />
+            <TemplateChips draft={draft} />
+          </>
+        )}
+      </Loaded>
+    </Sheet>
+  );
+}

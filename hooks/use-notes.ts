@@ -1,0 +1,22 @@
+import { calls, notes } from "@/drizzle/schema";
+import type { Party } from "@/lib/contacts/party";
+import { lastNoteAbout, notesAbout } from "@/lib/notes/queries";
+import { db } from "@/runtime/context";
+
+import { useRecords } from "./use-records";
+
+type Someone = Pick<Party, "contactId" | "numberKey">;
+
+/** Its data is null when there is none, as for a withheld caller. */
+export function useLastNote({ contactId, numberKey }: Someone, exceptCallId?: string) {
+  return useRecords(["last-note", contactId, numberKey, exceptCallId], [notes, calls], () =>
+    lastNoteAbout(db, { contactId, numberKey }, exceptCallId),
+  );
+}
+
+/** Newest first. */
+export function useNotesAbout({ contactId, numberKey }: Someone) {
+  return useRecords(["notes-about", contactId, numberKey], [notes, calls], async () =>
+    notesAbout(db, { contactId, numberKey }),
+  );
+}

@@ -1,0 +1,40 @@
+import { and, desc, eq, inArray, ne, or, sql } from "drizzle-orm";
+
+import { calls, notes, tasks, type Note, type Task } from "@/drizzle/schema";
+import { isAbout, type Party } from "@/lib/contacts/party";
+import type { Queries } from "@/lib/database/types";
+
+import type { Draft } from "./types";
+
+type Someone = Pick<Party, "contactId" | "numberKey">;
+
+/** Newest first. It includes the shared note of each conference that they were in, and no emoji that stands alone. */
+export function notesAbout(db: Queries, party: Someone, exceptId = "") {
+  const conferences = db.select({ id: calls.conferenceId }).from(calls).where(isAbout(calls, party));
+  const hasWords = sql`(${notes.text} <> '' or ${notes.templates} <> '[]')`;
+  return db
+    .select()
+    .from(notes)
+    .where(and(or(isAbout(notes, party), inArray(notes.id, conferences)), hasWords, ne(notes.id, exceptId)))
+    .orderBy(desc(notes.createdAt));
+}
+
+export async function lastNoteAbout(db: Queries, party: Someone, exceptId?: string): Promise<Note | null> {
+  return (await notesAbout(db, party, exceptId).limit(1).get()) ?? null;
+}
+
+/** Made from the note or its call, or moved from here. Oldest first. */
+export function tasksOfNote(db: Queries, note: Pick<Draft, "id" | "callId" | "movedTaskId">): Promise<Task[]> {
+  const { id, callId, movedTaskId } = note;
+  return db
+    .select()
+    .from(tasks)
+    .where(
+      or(
+        eq(tasks.noteId, id),
+        callId ? eq(tasks.callId, callId) : undefined,
+        movedTaskId ? eq(tasks.id, movedTaskId) : undefined,
+      ),
+    )
+    .orderBy(tasks.createdAt, sql`rowid`);
+}
