@@ -1,8 +1,9 @@
 import { watchCalls } from "./call-watch";
+import { startContacts } from "./contacts";
 import { showFailure } from "./toast";
 
 /** Each feature's start-up work, in order. One that fails does not hold up the rest. */
-const STEPS: (() => unknown)[] = [watchCalls];
+const STEPS: (() => unknown)[] = [startContacts, watchCalls];
 
 let started = false;
 

@@ -32,6 +32,7 @@ CREATE TABLE `contact_choices` (
 	`speedDialSlot` integer
 );
 --> statement-breakpoint
+CREATE INDEX `contact_choices_by_contact` ON `contact_choices` (`contactId`);--> statement-breakpoint
 CREATE TABLE `contact_numbers` (
 	`numberKey` text NOT NULL,
 	`contactId` text NOT NULL,
@@ -41,14 +42,21 @@ CREATE TABLE `contact_numbers` (
 CREATE INDEX `contact_numbers_by_contact` ON `contact_numbers` (`contactId`);--> statement-breakpoint
 CREATE TABLE `contacts` (
 	`id` text PRIMARY KEY NOT NULL,
+	`lookupKey` text DEFAULT '' NOT NULL,
+	`fingerprint` text DEFAULT '' NOT NULL,
 	`name` text NOT NULL,
+	`company` text,
 	`phones` text DEFAULT '[]' NOT NULL,
 	`photoUri` text,
+	`starred` integer DEFAULT false NOT NULL,
 	`sortKey` text NOT NULL,
+	`nameKeys` text DEFAULT '' NOT NULL,
+	`numberForms` text DEFAULT '' NOT NULL,
 	`searchText` text DEFAULT '' NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `contacts_by_sort_key` ON `contacts` (`sortKey`);--> statement-breakpoint
+CREATE INDEX `contacts_by_sort_key` ON `contacts` (`sortKey`,`id`);--> statement-breakpoint
+CREATE INDEX `contacts_by_name` ON `contacts` (`name`);--> statement-breakpoint
 CREATE TABLE `deletions` (
 	`tableName` text NOT NULL,
 	`rowId` text NOT NULL,

@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // c40d4215565840b7
+  // e66d875913072cd6

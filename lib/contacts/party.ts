@@ -1,9 +1,9 @@
 import { eq, or, sql, type SQL } from "drizzle-orm";
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 
-import { contactNumbers, contacts } from "@/drizzle/schema";
+import { contactNumbers, contacts, type Contact } from "@/drizzle/schema";
 import type { Queries } from "@/lib/database/types";
-import { numberKeyOf } from "@/lib/numbers/engine";
+import { formatNumber, numberKeyOf } from "@/lib/numbers/engine";
 
 /** Who a call, note or task is about: a contact, a bare number, or nobody known. */
 export interface Party {
@@ -20,6 +20,18 @@ export const NOBODY: Party = { number: null, numberKey: null, contactId: null, n
 /** Copies just the party out of a row, to write it to another. */
 export function partyOf({ number, numberKey, contactId, name }: Party): Party {
   return { number, numberKey, contactId, name };
+}
+
+/** A contact on the number that is preferred, for as long as they hold it, and otherwise on their first. */
+export function partyOfContact(
+  { id, name, phones }: Pick<Contact, "id" | "name" | "phones">,
+  preferred?: Pick<Party, "number" | "numberKey">,
+): Party {
+  const phone =
+    phones.find(({ number }) => number === preferred?.number) ??
+    phones.find(({ numberKey }) => numberKey === preferred?.numberKey) ??
+    phones[0];
+  return { number: phone?.number ?? null, numberKey: phone?.numberKey ?? null, contactId: id, name };
 }
 
 export async function identifyParty(db: Queries, number: string | null, region: string | undefined): Promise<Party> {
@@ -57,4 +69,9 @@ export function presentIdentity(table: PartyTable) {
 export function partyPath({ contactId, numberKey }: Pick<Party, "contactId" | "numberKey">): string | null {
   if (contactId) return `/contacts/${contactId}`;
   return numberKey ? `/contacts/number?number=${encodeURIComponent(numberKey)}` : null;
+}
+
+/** How a list names someone: by name, else by number. */
+export function partyTitle({ name, number }: Pick<Party, "name" | "number">, region: string | undefined): string {
+  return name ?? (number ? formatNumber(number, region) : "Number withheld");
 }

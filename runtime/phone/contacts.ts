@@ -1,1 +1,2 @@
 export * as contactsApi from "expo-contacts";
+export { openSettings as openAppSettings } from "expo-linking";

@@ -1,3 +1,4 @@
-import { simulatedAddressBook } from "@/preview/phone";
+import { handset, simulatedAddressBook } from "@/preview/phone";
 
 export const contactsApi = simulatedAddressBook.api;
+export const openAppSettings = () => handset.grantInSystemSettings("contacts");

@@ -1,0 +1,37 @@
+import { useQuery } from "@tanstack/react-query";
+import { useStore } from "zustand";
+
+import { contactChoices, contactNumbers, contacts } from "@/drizzle/schema";
+import { readFavourites, readSpeedDials } from "@/lib/contacts/choices";
+import { readDirectory } from "@/lib/contacts/directory";
+import { identifyParty } from "@/lib/contacts/party";
+import { contactEngine } from "@/runtime/contacts";
+import { db } from "@/runtime/context";
+
+import { useLiveOptions, useRecords } from "./use-records";
+import { useHomeRegion } from "./use-region";
+
+/** Who holds a number: a contact, or the bare number. */
+export function useParty(number: string | null) {
+  const region = useHomeRegion();
+  return useRecords(["party", number, region], [contacts, contactNumbers], () => identifyParty(db, number, region));
+}
+
+export function useDirectory() {
+  return useQuery({
+    queryKey: ["directory"],
+    queryFn: ({ signal }) => readDirectory(db, signal),
+    ...useLiveOptions([contacts]),
+    // Comparing thousands of entries with the last read would stall a frame.
+    structuralSharing: false,
+    gcTime: Infinity,
+  });
+}
+
+export const useFavourites = () => useRecords(["favourites"], [contacts, contactChoices], () => readFavourites(db));
+export const useSpeedDials = () => useRecords(["speed-dials"], [contacts, contactChoices], () => readSpeedDials(db));
+
+export const useMirrorStatus = () => useStore(contactEngine.status);
+
+/** True once Android has said that contacts may not be read. Lists then show numbers only. */
+export const useNumbersOnly = () => useStore(contactEngine.status, ({ access }) => (access ?? "granted") !== "granted");
