@@ -1,4 +1,5 @@
 import { isSameDay } from "date-fns/isSameDay";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { useFormats, useNow } from "@/hooks/use-time";
@@ -11,9 +12,12 @@ interface QuickTimeChipsProps {
   onPick: (at: Date) => void;
   /** Marks the chip that stands for this time. Leave it out where a tap acts at once. */
   selected?: Date | null;
+  /** Drawn in the same grid, before and after the chips. */
+  before?: ReactNode;
+  after?: ReactNode;
 }
 
-export function QuickTimeChips({ onPick, selected }: QuickTimeChipsProps) {
+export function QuickTimeChips({ onPick, selected, before, after }: QuickTimeChipsProps) {
   const now = useNow();
   const formats = useFormats();
 
@@ -28,6 +32,7 @@ export function QuickTimeChips({ onPick, selected }: QuickTimeChipsProps) {
 
   return (
     <View className="flex-row flex-wrap gap-2">
+      {before}
       {quickTimes(now).map((time) => (
         <TimeChoice
           key={time.label}
@@ -38,6 +43,7 @@ export function QuickTimeChips({ onPick, selected }: QuickTimeChipsProps) {
           className="grow basis-[45%]"
         />
       ))}
+      {after}
     </View>
   );
 }

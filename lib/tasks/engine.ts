@@ -121,6 +121,7 @@ export function createTaskEngine({ db, now, newId, region }: EngineContext) {
           simSlot: party.numberKey === task.numberKey ? task.simSlot : null,
           owner: change.owner ?? task.owner,
           context: change.context === undefined ? task.context : change.context,
+          itemKey: change.itemKey ?? task.itemKey,
         };
       });
       if (!updated) throw new Refusal("That task has been deleted.");
@@ -129,6 +130,10 @@ export function createTaskEngine({ db, now, newId, region }: EngineContext) {
 
     complete: (id: string, only?: StillDue) =>
       revising(id, (task) => (isPending(task, only) ? { status: "done" } : null)),
+
+    /** Undoes `update`, given the task as it was, even if that time has passed. */
+    revert: ({ id, title, type, priority, dueAt, status }: Task) =>
+      revising(id, () => ({ title, type, priority, dueAt, status })),
 
     reopen: (id: string) => revising(id, (task) => (task.status === "done" ? { status: "open" } : null)),
 

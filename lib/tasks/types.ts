@@ -27,7 +27,7 @@ export interface TaskFields {
 export type NewTask = Pick<TaskFields, "title" | "type"> &
   Partial<TaskFields & Party & Pick<Task, "id" | "callId" | "simSlot" | "owner" | "noteId" | "itemKey" | "context">>;
 
-export type TaskChange = Partial<TaskFields & Party & Pick<Task, "owner" | "context">>;
+export type TaskChange = Partial<TaskFields & Party & Pick<Task, "owner" | "context" | "itemKey">>;
 
 const titleRule = z.string().check(
   z.overwrite((title) => title.replace(/\s+/g, " ").trim()),
