@@ -1,5 +1,66 @@
-import { TabScreen } from "@/components/ui/screen";
+import { router } from "expo-router";
+
+import { CallOptions } from "@/components/settings/call-options";
+import { VibrationOptions } from "@/components/settings/vibration-options";
+import { OptionGroup, OptionLink } from "@/components/ui/options";
+import { ScrollBody, TabScreen } from "@/components/ui/screen";
+import { useSetting } from "@/hooks/use-settings";
+
+const open = (path: string) => () => router.navigate(path);
 
 export default function SettingsTab() {
-  return <TabScreen title="Settings">{null}</TabScreen>;
+  const premium = useSetting("premium");
+  const syncEnabled = useSetting("syncEnabled");
+  return (
+    <TabScreen title="Settings">
+      <ScrollBody>
+        <OptionGroup title="After a call">
+          <OptionLink
+            icon="bolt"
+            tone="warning"
+            label="Templates"
+            hint="One-tap notes and their next steps."
+            onPress={open("/settings/templates")}
+          />
+          <OptionLink
+            icon="notifications-active"
+            tone="error"
+            label="Reminders"
+            hint="Check that callbacks will ring."
+            onPress={open("/settings/reminders")}
+          />
+        </OptionGroup>
+        <OptionGroup title="Summaries">
+          <OptionLink
+            icon="dns"
+            tone="teal"
+            label="Summary model"
+            hint="On this phone, or your own server."
+            onPress={open("/settings/summaries")}
+          />
+        </OptionGroup>
+        <CallOptions />
+        <VibrationOptions />
+        <OptionGroup
+          title="Your data"
+          footnote="No account, no tracking and no call recording. Your data stays on this phone unless you send it."
+        >
+          <OptionLink icon="verified-user" tone="success" label="Permissions" onPress={open("/settings/permissions")} />
+          <OptionLink
+            icon="cloud-sync"
+            label="Cloud sync and backup"
+            value={syncEnabled ? "On" : "Off"}
+            onPress={open("/settings/sync")}
+          />
+          <OptionLink
+            icon="workspace-premium"
+            tone="violet"
+            label="Purchases"
+            value={premium ? "Premium" : "Free"}
+            onPress={open("/paywall")}
+          />
+        </OptionGroup>
+      </ScrollBody>
+    </TabScreen>
+  );
 }
