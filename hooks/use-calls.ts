@@ -1,11 +1,10 @@
-import { useStore } from "zustand";
-
 import { calls, contacts } from "@/drizzle/schema";
-import { readCall, readWriteUpQueue } from "@/lib/calls/records";
+import { readCall, readLatestLabels, readWriteUpQueue } from "@/lib/calls/records";
 import { db } from "@/runtime/context";
-import { phoneAccess } from "@/runtime/phone-access";
 
 import { useRecords } from "./use-records";
+
+export { useSims } from "./use-phone-access";
 
 /** Its data is null when there is no such call. */
 export const useCall = (id: string) => useRecords(["call", id], [calls, contacts], () => readCall(db, id));
@@ -13,8 +12,5 @@ export const useCall = (id: string) => useRecords(["call", id], [calls, contacts
 /** The calls not yet written up, newest first. */
 export const useWriteUpQueue = () => useRecords(["write-up-queue"], [calls, contacts], () => readWriteUpQueue(db));
 
-/** By slot. Empty without the phone permission. */
-export const useSims = () => useStore(phoneAccess, (state) => state.sims);
-
-/** Null until it has been read. */
-export const usePhoneAccess = () => useStore(phoneAccess, (state) => state.access);
+export const useLatestLabels = (numberKey: string | null) =>
+  useRecords(["latest-labels", numberKey], [calls], async () => (numberKey ? readLatestLabels(db, numberKey) : []));

@@ -1,29 +1,50 @@
+import { LinearGradient } from "expo-linear-gradient";
 import { useEffect } from "react";
 import { View } from "react-native";
-import { SafeAreaProvider } from "react-native-safe-area-context";
-import { useStore } from "zustand";
+import { SafeAreaProvider, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RootProviders } from "@/components/root-providers";
-import { Text } from "@/components/ui/text";
+import { ErrorGuard } from "@/components/ui/error-guard";
+import { CALL_NAVY, PALETTE } from "@/constants/palette";
+import { useLiveCalls } from "@/hooks/use-live-calls";
 import { byUrgency } from "@/lib/calls/lines";
-import { liveCalls } from "@/runtime/live-calls";
 import { telecom } from "@/runtime/phone/telecom";
 
-import { EssentialControls } from "./essential-controls";
+import { BareCall } from "./bare-call";
+import { CallEnded } from "./call-ended";
+import { OngoingCall } from "./ongoing-call";
+import { RingingCall } from "./ringing-call";
+
+const BACKDROP = [CALL_NAVY, PALETTE.dark.neutrals.page] as const;
+
+function CallStage() {
+  const snapshot = useLiveCalls();
+  const [call, ...others] = byUrgency(snapshot.calls);
+  if (!call) return snapshot.ended && <CallEnded call={snapshot.ended} />;
+  if (call.state === "ringing") return <RingingCall key={call.id} call={call} others={others} />;
+  return <OngoingCall call={call} others={others} snapshot={snapshot} />;
+}
+
+function CallScreen() {
+  const { top, bottom } = useSafeAreaInsets();
+  useEffect(() => void telecom.callScreenDrawn(), []);
+  return (
+    <LinearGradient colors={BACKDROP} locations={[0, 0.7]} style={{ flex: 1, paddingTop: top, paddingBottom: bottom }}>
+      <View role="main" aria-label="Call screen" className="flex-1">
+        <ErrorGuard fallback={<BareCall />}>
+          <CallStage />
+        </ErrorGuard>
+      </View>
+    </LinearGradient>
+  );
+}
 
 /** The second React root. It has no router, so the lock screen exposes nothing but the call. */
 export function CallRoot() {
-  const [call] = byUrgency(useStore(liveCalls, (state) => state.calls));
-  useEffect(() => void telecom.callScreenDrawn(), []);
   return (
     <SafeAreaProvider>
       <RootProviders scheme="dark">
-        {call && (
-          <View className="flex-1 items-center justify-between py-20">
-            <Text variant="display">{call.name ?? call.number ?? "Unknown"}</Text>
-            <EssentialControls call={call} />
-          </View>
-        )}
+        <CallScreen />
       </RootProviders>
     </SafeAreaProvider>
   );

@@ -1,18 +1,43 @@
+import { useEffect, useState } from "react";
 import { View } from "react-native";
 
 import type { LiveCall } from "@/modules/telecom/types";
 import { telecom } from "@/runtime/phone/telecom";
+import { showFailure } from "@/runtime/toast";
 
 import { RoundButton } from "./round-button";
 
-export function EssentialControls({ call }: { call: LiveCall }) {
-  if (call.state !== "ringing") {
-    return <RoundButton label="End call" icon="call-end" tone="error" onPress={() => telecom.hangUp(call.id)} />;
-  }
+const DOUBLE_TAP_MS = 400;
+
+export function AnswerButtons({ call }: { call: LiveCall }) {
+  const decline = () => telecom.decline(call.id, null).catch(showFailure);
+  const answer = () => telecom.answer(call.id).catch(showFailure);
   return (
     <View className="w-full flex-row justify-between px-8">
-      <RoundButton label="Decline" icon="call-end" tone="error" onPress={() => telecom.decline(call.id, null)} />
-      <RoundButton label="Answer" icon="call" tone="success" onPress={() => telecom.answer(call.id)} />
+      <RoundButton label="Decline" icon="call-end" tone="error" onPress={decline} />
+      <RoundButton label="Answer" icon="call" tone="success" onPress={answer} />
     </View>
+  );
+}
+
+/**
+ * It appears where the Dialer's Call button was, and stays put when the next line takes over. So it waits a moment in
+ * both cases, or the second half of a double tap would hang up.
+ */
+export function EndCallButton({ call, size }: { call: LiveCall; size?: number }) {
+  const [armedFor, setArmedFor] = useState(call.direction === "in" ? call.id : null);
+  useEffect(() => {
+    const timer = setTimeout(() => setArmedFor(call.id), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [call.id]);
+  return (
+    <RoundButton
+      label="End call"
+      icon="call-end"
+      tone="error"
+      size={size}
+      disabled={armedFor !== call.id}
+      onPress={() => telecom.hangUp(call.id).catch(showFailure)}
+    />
   );
 }

@@ -1,5 +1,5 @@
 import { Segmented } from "@/components/ui/segmented";
-import { useSims } from "@/hooks/use-calls";
+import { useSims } from "@/hooks/use-phone-access";
 import { changeSettings, useSetting } from "@/hooks/use-settings";
 
 const CHOICES = [
