@@ -1,5 +1,5 @@
 import { callEngine, callPlacer } from "./calls";
-import { takeDialIntent } from "./dialer";
+import { clearEntry, takeDialIntent } from "./dialer";
 import { liveCalls } from "./live-calls";
 import { requestScreen } from "./navigation";
 import { isInForeground, onForeground } from "./phone/foreground";
@@ -30,6 +30,11 @@ function mirrorHaptics() {
   telecom.setHapticPreferences({ level: hapticLevel, ...hapticEvents }).catch(showFailure);
 }
 
+function afterErase() {
+  clearEntry();
+  callPlacer.store.setState({ nextLabelIds: [] });
+}
+
 function catchUp() {
   // Someone who tapped a phone link wants the keypad. The last call stays in the queue.
   const arrival = takeDialIntent() ? callEngine.skipPostCall() : openPostCallIfDue();
@@ -46,7 +51,8 @@ export async function watchCalls(): Promise<void> {
   });
   settings.store.subscribe((next, before) => {
     if (next.hapticLevel !== before.hapticLevel || next.hapticEvents !== before.hapticEvents) mirrorHaptics();
-    if (next.historyStartsAt !== before.historyStartsAt) refreshPhoneAccess().catch(showFailure);
+    if (before.historyStartsAt !== null && next.historyStartsAt !== before.historyStartsAt) afterErase();
+    if (next.simRegion === null && before.simRegion !== null) refreshPhoneAccess().catch(showFailure);
   });
   onForeground(() => {
     refreshPhoneAccess().catch(showFailure);

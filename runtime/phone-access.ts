@@ -5,6 +5,7 @@ import type { TelecomAccess, TelecomPermission } from "@/modules/telecom/types";
 
 import { telecom } from "./phone/telecom";
 import { settings } from "./settings";
+import { showToast } from "./toast";
 
 /** `access` is null until it has been read. */
 export const phoneAccess = createStore<{ access: TelecomAccess | null; sims: SlottedSim[] }>(() => ({
@@ -33,4 +34,13 @@ export async function grantPermission(permission: TelecomPermission): Promise<vo
   const { canAskAgain } = (await telecom.getAccess())[permission];
   await (canAskAgain ? telecom.requestPermission(permission) : telecom.openSystemSettings("app"));
   await refreshPhoneAccess();
+}
+
+/** After two refusals Android shows no prompt, which looks like a third. So a refusal offers its settings. */
+export async function retryRole(): Promise<void> {
+  if (await requestPhoneAccess()) return;
+  showToast({
+    message: "Choose Call Manager as the phone app in Android's settings.",
+    action: { label: "Open", run: () => telecom.openSystemSettings("default-apps") },
+  });
 }

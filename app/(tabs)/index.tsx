@@ -1,28 +1,35 @@
 import { View } from "react-native";
-import { useStore } from "zustand";
 
+import { DialActions } from "@/components/dialer/dial-actions";
 import { Keypad } from "@/components/dialer/keypad";
+import { NextCallLabels } from "@/components/dialer/next-call-labels";
+import { NumberDisplay } from "@/components/dialer/number-display";
 import { SimSwitch } from "@/components/dialer/sim-switch";
-import { IconButton } from "@/components/ui/button";
+import { SpeedDialOffer } from "@/components/dialer/speed-dial-offer";
+import { Suggestions } from "@/components/dialer/suggestions";
+import { ErrorGuard } from "@/components/ui/error-guard";
 import { TabScreen } from "@/components/ui/screen";
-import { Text } from "@/components/ui/text";
-import { usePlaceCall } from "@/hooks/use-place-call";
-import { keypadEntry } from "@/runtime/dialer";
+import { holdKey, typeKey } from "@/runtime/dialer";
+import { showFailure } from "@/runtime/toast";
 
+/** Only the top part changes height, so nothing moves under the thumb. What reads the database is guarded apart. */
 export default function DialerTab() {
-  const { digits } = useStore(keypadEntry);
-  const placeCall = usePlaceCall();
-  function call() {
-    placeCall({ number: digits });
-    keypadEntry.setState({ digits: "" });
-  }
   return (
     <TabScreen title="Dialer" actions={<SimSwitch />}>
-      <View className="flex-1 items-center justify-end gap-2 pb-3">
-        <Text variant="display">{digits}</Text>
-        <Keypad keyClassName="bg-surface" onKey={(key) => keypadEntry.setState({ digits: digits + key })} />
-        <IconButton icon="call" label="Call" look="solid" tone="success" size={72} onPress={call} />
+      <View className="flex-1">
+        <ErrorGuard fallback={null}>
+          <Suggestions />
+        </ErrorGuard>
       </View>
+      <View className="h-12">
+        <ErrorGuard fallback={null}>
+          <NextCallLabels />
+        </ErrorGuard>
+      </View>
+      <NumberDisplay />
+      <Keypad keyClassName="border border-line bg-surface" onKey={typeKey} onHold={(key) => holdKey(key).catch(showFailure)} />
+      <DialActions />
+      <SpeedDialOffer />
     </TabScreen>
   );
 }

@@ -4,9 +4,9 @@ import { Avatar } from "@/components/ui/avatar";
 import { cn } from "@/components/ui/cn";
 import { IconTile } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { useHomeRegion } from "@/hooks/use-region";
 import { callerHeading } from "@/lib/calls/lines";
 import type { LiveCall } from "@/modules/telecom/types";
-import { homeRegion } from "@/runtime/locale";
 
 interface CallerHeadingProps {
   caller: Pick<LiveCall, "name" | "number"> & Partial<Pick<LiveCall, "photoUri" | "participants" | "isEmergency">>;
@@ -16,7 +16,7 @@ interface CallerHeadingProps {
 
 /** Who is on the line, from the snapshot alone. */
 export function CallerHeading({ caller, avatarSize }: CallerHeadingProps) {
-  const { title, detail } = callerHeading(caller, homeRegion());
+  const { title, detail } = callerHeading(caller, useHomeRegion());
   const large = avatarSize !== undefined && avatarSize > 80;
   return (
     <View className="items-center gap-1 self-stretch">

@@ -54,7 +54,8 @@ function LastNote({ call, party }: { call: LiveCall; party: Party }) {
 }
 
 function History({ call }: { call: LiveCall }) {
-  const party = useParty(call.number);
+  const party = useParty(call.number).data;
+  if (!party) return null;
   return (
     <>
       <Labels call={call} party={party} />

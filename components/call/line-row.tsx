@@ -4,9 +4,9 @@ import { View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
 import { IconButton } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
+import { useHomeRegion } from "@/hooks/use-region";
 import { callerInBrief } from "@/lib/calls/lines";
 import type { LiveCall, Participant } from "@/modules/telecom/types";
-import { homeRegion } from "@/runtime/locale";
 import { telecom } from "@/runtime/phone/telecom";
 import { showFailure } from "@/runtime/toast";
 
@@ -18,7 +18,7 @@ interface LineRowProps {
 
 /** Another call, or one person of a conference. */
 export function LineRow({ line, canHangUp, children }: LineRowProps) {
-  const who = callerInBrief(line, homeRegion());
+  const who = callerInBrief(line, useHomeRegion());
   const hangUp = () => telecom.hangUp(line.id).catch(showFailure);
   return (
     <View className="min-h-14 flex-row items-center gap-3 self-stretch rounded-2xl bg-ink/[0.07] py-1 pl-3 pr-1">

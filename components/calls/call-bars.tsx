@@ -6,18 +6,19 @@ import { Button, IconButton } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useParty } from "@/hooks/use-contacts";
+import { useHomeRegion } from "@/hooks/use-region";
 import { changeSettings } from "@/hooks/use-settings";
 import { useTone } from "@/hooks/use-theme";
 import { callerInBrief } from "@/lib/calls/lines";
+import { NOBODY } from "@/lib/contacts/party";
 import type { LiveCall } from "@/modules/telecom/types";
-import { homeRegion } from "@/runtime/locale";
 import { telecom } from "@/runtime/phone/telecom";
 import { showFailure } from "@/runtime/toast";
 
 /** Leads back to the call screen. `top` is the status bar's height. */
 export function ReturnBar({ call, top }: { call: LiveCall; top: number }) {
   const { fill, onFill } = useTone(call.state === "held" ? "warning" : "success");
-  const who = callerInBrief(call, homeRegion());
+  const who = callerInBrief(call, useHomeRegion());
   return (
     <Pressable
       role="button"
@@ -40,7 +41,8 @@ export function ReturnBar({ call, top }: { call: LiveCall; top: number }) {
 
 /** Another phone app took the call, so there is no record and no post-call screen. A note can still be kept. */
 export function HandOffBar({ number, top }: { number: string; top: number }) {
-  const party = useParty(number);
+  const party = useParty(number).data ?? NOBODY;
+  const who = callerInBrief({ name: party.name, number }, useHomeRegion());
   const { tint } = useTone("primary");
   const dismiss = () => changeSettings({ handedOffNumber: null });
   function addNote() {
@@ -51,7 +53,7 @@ export function HandOffBar({ number, top }: { number: string; top: number }) {
   return (
     <View role="status" className="flex-row items-center pl-5 pr-1" style={{ backgroundColor: tint, paddingTop: top }}>
       <Text variant="detail" numberOfLines={2} className="flex-1 text-ink">
-        You called {callerInBrief({ name: party.name, number }, homeRegion())}
+        You called {who}
       </Text>
       <Button label="Add note" look="plain" onPress={addNote} className="px-3" />
       <IconButton icon="close" label="Dismiss" tone="slate" onPress={dismiss} />

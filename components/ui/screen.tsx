@@ -3,6 +3,8 @@ import type { ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useTopOffset } from "@/hooks/use-top-offset";
+
 import { IconButton } from "./button";
 import { cn } from "./cn";
 import { Text } from "./text";
@@ -45,10 +47,11 @@ interface PageProps extends ScreenProps {
 
 /** A page above the tabs. */
 export function Page({ title, actions, children, footer, onBack = goBack }: PageProps) {
+  const topOffset = useTopOffset();
   const insets = useSafeAreaInsets();
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={topOffset} style={{ flex: 1 }}>
         <View className="min-h-14 flex-row items-center gap-1 border-b border-line pl-1 pr-2">
           <IconButton icon="arrow-back" label="Back" onPress={onBack} />
           <Text role="heading" variant="heading" numberOfLines={1} className="flex-1">

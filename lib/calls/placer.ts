@@ -34,6 +34,7 @@ interface PlacerNeeds {
 export function createCallPlacer({ now, settings, telecom }: PlacerNeeds) {
   const store = createStore(() => ({ nextLabelIds: [] as string[], simQuestion: null as SimQuestion | null }));
   let latest: { target: string; until: number } | null = null;
+  const hasJustDialled = () => latest !== null && now().getTime() < latest.until;
 
   function askForSim(sims: SlottedSim[]) {
     store.getState().simQuestion?.answer(null);
@@ -56,7 +57,7 @@ export function createCallPlacer({ now, settings, telecom }: PlacerNeeds) {
 
   /** Resolves with whether the call went out. */
   async function once(target: string, dial: () => Promise<DialResult | null>): Promise<boolean> {
-    if (latest?.target === target && now().getTime() < latest.until) return false;
+    if (latest?.target === target && hasJustDialled()) return false;
     const attempt = { target, until: Infinity };
     latest = attempt;
     let result: DialResult | null = null;
@@ -80,6 +81,7 @@ export function createCallPlacer({ now, settings, telecom }: PlacerNeeds) {
 
   return {
     store,
+    hasJustDialled,
 
     async place({ number, simSlot }: CallRequest): Promise<boolean> {
       const dialString = toDialString(number ?? "");

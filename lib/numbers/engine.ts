@@ -16,7 +16,7 @@ const EXIT_CODE = /^(?:00|011)(?=[1-9])/;
 const CALLER_ID_PREFIX = /^(?:\*67|\*82|[#*]31#)(?=\+?\d{7,}$)/;
 const INTERNET_ADDRESS = /^[^\s@]+@[^\s@]+$/;
 
-function countryOf(region: string | undefined): CountryCode | undefined {
+export function countryOf(region: string | undefined): CountryCode | undefined {
   const country = region?.toUpperCase();
   return country && isSupportedCountry(country) ? country : undefined;
 }
