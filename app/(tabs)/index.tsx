@@ -27,7 +27,11 @@ export default function DialerTab() {
         </ErrorGuard>
       </View>
       <NumberDisplay />
-      <Keypad keyClassName="border border-line bg-surface" onKey={typeKey} onHold={(key) => holdKey(key).catch(showFailure)} />
+      <Keypad
+        keyClassName="border border-line bg-surface"
+        onKey={typeKey}
+        onHold={(key) => holdKey(key).catch(showFailure)}
+      />
       <DialActions />
       <SpeedDialOffer />
     </TabScreen>

@@ -78,7 +78,12 @@ export function CallControls({ call, snapshot, onOpen }: CallControlsProps) {
       </View>
       <View className="flex-row gap-1">
         {call.canMerge ? (
-          <RoundButton label="Merge" icon="call-merge" size={size} onPress={() => telecom.merge(id).catch(showFailure)} />
+          <RoundButton
+            label="Merge"
+            icon="call-merge"
+            size={size}
+            onPress={() => telecom.merge(id).catch(showFailure)}
+          />
         ) : (
           <RoundButton
             label="Add call"
@@ -100,7 +105,13 @@ export function CallControls({ call, snapshot, onOpen }: CallControlsProps) {
             onPress={() => telecom.setHeld(id, !held).catch(showFailure)}
           />
         )}
-        <RoundButton label="Note" icon="edit-note" size={size} disabled={call.isEmergency} onPress={() => onOpen("note")} />
+        <RoundButton
+          label="Note"
+          icon="edit-note"
+          size={size}
+          disabled={call.isEmergency}
+          onPress={() => onOpen("note")}
+        />
       </View>
     </View>
   );

@@ -20,7 +20,8 @@ const TICK_MS = 500;
 export function CallStatus({ call, className }: { call: LiveCall; className?: string }) {
   const now = useNow(TICK_MS);
   const elapsed = call.connectedAt !== null && stopwatch((now.getTime() - call.connectedAt) / 1000);
-  const colour = call.state === "active" ? "text-success-ink" : call.state === "held" ? "text-warning-ink" : "text-muted";
+  const colour =
+    call.state === "active" ? "text-success-ink" : call.state === "held" ? "text-warning-ink" : "text-muted";
   return (
     <Text role="timer" variant="label" className={cn(colour, className)} style={{ fontVariant: ["tabular-nums"] }}>
       {[WORDS[call.state], elapsed].filter(Boolean).join(" · ")}

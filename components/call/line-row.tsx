@@ -29,7 +29,9 @@ export function LineRow({ line, canHangUp, children }: LineRowProps) {
         </Text>
         {children}
       </View>
-      {canHangUp && <IconButton icon="call-end" tone="error" look="tinted" label={`Hang up on ${who}`} onPress={hangUp} />}
+      {canHangUp && (
+        <IconButton icon="call-end" tone="error" look="tinted" label={`Hang up on ${who}`} onPress={hangUp} />
+      )}
     </View>
   );
 }

@@ -85,7 +85,11 @@ export function OngoingCall({ call, others, snapshot }: OngoingCallProps) {
         ) : panel === "keypad" ? (
           <TonePad callId={call.id} />
         ) : (
-          <CallControls call={call} snapshot={snapshot} onOpen={(next) => setOpened({ panel: next, callId: call.id })} />
+          <CallControls
+            call={call}
+            snapshot={snapshot}
+            onOpen={(next) => setOpened({ panel: next, callId: call.id })}
+          />
         )}
         <View className="flex-row gap-1">
           <View className="w-24" />

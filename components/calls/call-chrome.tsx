@@ -49,7 +49,11 @@ export function CallChrome({ children }: { children: ReactNode }) {
     <>
       <View onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}>
         <ErrorGuard fallback={null}>
-          {call ? <ReturnBar call={call} top={insets.top} /> : handedOff && <HandOffBar number={handedOff} top={insets.top} />}
+          {call ? (
+            <ReturnBar call={call} top={insets.top} />
+          ) : (
+            handedOff && <HandOffBar number={handedOff} top={insets.top} />
+          )}
         </ErrorGuard>
       </View>
       <SafeAreaInsetsContext value={call || handedOff ? { ...insets, top: 0 } : insets}>

@@ -20,7 +20,12 @@ function Offer({ slot }: { slot: number }) {
   });
   if (picking) return <ContactPicker title={`Speed dial ${slot}`} onPick={assign.run} onClose={close} />;
   return (
-    <ConfirmSheet title={`Speed dial ${slot} is empty`} confirmLabel="Assign" onConfirm={() => setPicking(true)} onClose={close}>
+    <ConfirmSheet
+      title={`Speed dial ${slot} is empty`}
+      confirmLabel="Assign"
+      onConfirm={() => setPicking(true)}
+      onClose={close}
+    >
       {`Choose who to call when you hold ${slot}.`}
     </ConfirmSheet>
   );

@@ -74,7 +74,13 @@ export function Suggestions() {
         <MatchRow key={contactId} name={name} number={number} label={label} photoUri={photoUri} />
       ))}
       {matches.length === 0 && SAVEABLE.test(digits) && (
-        <Button label="Add to contacts" icon="person-add" look="plain" className="mt-1" onPress={() => save.run(digits)} />
+        <Button
+          label="Add to contacts"
+          icon="person-add"
+          look="plain"
+          className="mt-1"
+          onPress={() => save.run(digits)}
+        />
       )}
       {digits === "" && (
         <>

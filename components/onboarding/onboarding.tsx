@@ -73,7 +73,12 @@ export function Onboarding() {
         )}
       </View>
       <StepBody key={step.title} step={step} />
-      <Button label="Continue" busy={leave.pending} onPress={() => leave.run(true)} className="mx-5 mb-5 mt-2 min-h-[52px]" />
+      <Button
+        label="Continue"
+        busy={leave.pending}
+        onPress={() => leave.run(true)}
+        className="mx-5 mb-5 mt-2 min-h-[52px]"
+      />
     </View>
   );
 }
