@@ -1,10 +1,11 @@
-import { useQuery } from "@tanstack/react-query";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useStore } from "zustand";
 
-import { contactChoices, contactNumbers, contacts } from "@/drizzle/schema";
+import { contactChoices, contactNumbers, contacts, tasks } from "@/drizzle/schema";
 import { readFavourites, readSpeedDials } from "@/lib/contacts/choices";
 import { readDirectory } from "@/lib/contacts/directory";
-import { identifyParty } from "@/lib/contacts/party";
+import { identifyParty, type Party } from "@/lib/contacts/party";
+import { readPerson, tasksAbout, type PersonAddress } from "@/lib/contacts/person";
 import { contactEngine } from "@/runtime/contacts";
 import { db } from "@/runtime/context";
 
@@ -15,6 +16,19 @@ import { useHomeRegion } from "./use-region";
 export function useParty(number: string | null) {
   const region = useHomeRegion();
   return useRecords(["party", number, region], [contacts, contactNumbers], () => identifyParty(db, number, region));
+}
+
+export function usePerson(address: PersonAddress) {
+  const region = useHomeRegion();
+  const tables = [contacts, contactNumbers, contactChoices, tasks];
+  return useRecords(["person", address, region], tables, () => readPerson(db, address, region));
+}
+
+export function useTasksAbout({ contactId, numberKey }: Party, limit: number) {
+  const read = () => tasksAbout(db, { contactId, numberKey }, limit);
+  return useRecords(["tasks-about", contactId, numberKey, limit], [tasks, contacts], read, {
+    placeholderData: keepPreviousData,
+  });
 }
 
 export function useDirectory() {

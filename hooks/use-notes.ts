@@ -1,3 +1,5 @@
+import { keepPreviousData } from "@tanstack/react-query";
+
 import { calls, notes } from "@/drizzle/schema";
 import type { Party } from "@/lib/contacts/party";
 import { lastNoteAbout, notesAbout } from "@/lib/notes/queries";
@@ -15,8 +17,9 @@ export function useLastNote({ contactId, numberKey }: Someone, exceptCallId?: st
 }
 
 /** Newest first. */
-export function useNotesAbout({ contactId, numberKey }: Someone) {
-  return useRecords(["notes-about", contactId, numberKey], [notes, calls], async () =>
-    notesAbout(db, { contactId, numberKey }),
-  );
+export function useNotesAbout({ contactId, numberKey }: Someone, limit: number) {
+  const read = async () => notesAbout(db, { contactId, numberKey }).limit(limit);
+  return useRecords(["notes-about", contactId, numberKey, limit], [notes, calls], read, {
+    placeholderData: keepPreviousData,
+  });
 }

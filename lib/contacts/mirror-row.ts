@@ -2,17 +2,12 @@ import type { Contact, SavedPhone } from "@/drizzle/schema";
 import { formatNumber, numberKeyOf, toDialString } from "@/lib/numbers/engine";
 import { foldText } from "@/lib/text/fold";
 
+import { UNLETTERED } from "./alphabet";
 import { nameKeysOf } from "./t9";
 import type { AddressBookEntry } from "./types";
 
-/** Sorts after "z". */
-const UNLETTERED = "~";
 const LEADING_SYMBOLS = /^[^\p{L}\p{N}]+/u;
 const HAS_WORD = /[^\d\s()+.,;*#-]/;
-
-export function indexLetterOf(sortKey: string): string {
-  return sortKey.startsWith(UNLETTERED) ? "#" : sortKey.charAt(0).toUpperCase();
-}
 
 export function fingerprintOf(entry: AddressBookEntry, region: string | undefined): string {
   return JSON.stringify([region, ...Object.values(entry)]);

@@ -23,7 +23,7 @@ const wordsOf = ({ text, templates }: NoteContent) => [...templates.map(({ name 
 export function createNoteRows({ db, now, region }: Pick<EngineContext, "db" | "now" | "region">) {
   async function identify({ number = null, contactId }: NoteSubject): Promise<Party> {
     const contact = contactId ? await db.select().from(contacts).where(eq(contacts.id, contactId)).get() : undefined;
-    const party = await identifyParty(db, number ?? contact?.phones[0] ?? null, region());
+    const party = await identifyParty(db, number ?? contact?.phones[0]?.number ?? null, region());
     return contact ? { ...party, contactId: contact.id, name: contact.name } : party;
   }
 

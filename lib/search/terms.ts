@@ -6,6 +6,8 @@ export interface SearchTerms {
   text: string;
   /** To look for in numbers. Empty unless what was typed is a number or part of one. */
   fragments: string[];
+  /** To look for among words, whatever marks group them there. Null for too few to be a phone number. */
+  digits: string | null;
 }
 
 const PART_OF_NUMBER = /^(?:tel:)?[\d\s()+./*#\u2010-\u2015-]+$/;
@@ -18,7 +20,10 @@ export function searchTermsOf(typed: string, region: string | undefined): Search
   if (!text) return null;
   const [dialled = ""] = toDialString(typed).split(/[,;]/);
   const isNumber = dialled && (PART_OF_NUMBER.test(text) || WHOLE_NUMBER.test(dialled));
-  return { text, fragments: isNumber ? keyFragments(dialled, region) : [] };
+  if (!isNumber) return { text, fragments: [], digits: null };
+  // The last nine leave out a country code or trunk prefix, which the writer may have left out too.
+  const digits = /\d{5,9}$/.exec(dialled)?.[0] ?? null;
+  return { text, fragments: keyFragments(dialled, region), digits };
 }
 
 export function filterContacts<Entry extends { searchText: string; numberForms: string }>(

@@ -1,0 +1,27 @@
+import { ContactRow } from "@/components/contacts/contact-row";
+import { CallRow } from "@/components/recents/call-row";
+import { section, SectionedList } from "@/components/ui/sectioned-list";
+import { EmptyState } from "@/components/ui/states";
+import { useFormats, useNow } from "@/hooks/use-time";
+import type { SearchResults } from "@/lib/search/engine";
+
+import { WritingRow } from "./writing-row";
+
+export function ResultList({ results }: { results: SearchResults }) {
+  const { terms, contacts, calls, tasks, reminders, writings } = results;
+  const { day } = useFormats();
+  const now = useNow();
+  const rows = [
+    ...section("Contacts", contacts, (contact) => <ContactRow contact={contact} fragments={terms.fragments} />),
+    ...section("Calls", calls, (call) => <CallRow call={call} day={day(call.startedAt, now)} />),
+    ...section("Summaries/Notes", writings, (writing) => (
+      <WritingRow writing={writing} terms={terms} day={day(writing.createdAt, now)} />
+    )),
+  ];
+  if (rows.length === 0) {
+    return (
+      <EmptyState icon="search-off" title="Nothing found" message="Try fewer words, or part of a name or number." />
+    );
+  }
+  return <SectionedList key={terms.text} rows={rows} />;
+}

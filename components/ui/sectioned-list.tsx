@@ -1,0 +1,38 @@
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import type { ReactElement } from "react";
+
+import { ListHeading } from "./list-row";
+
+export interface SectionRow {
+  key: string;
+  /** Rows of one kind are recycled for each other. */
+  kind: string;
+  draw: () => ReactElement;
+}
+
+/** A heading with its rows, or nothing when it has none. */
+export function section<Item>(title: string, items: Item[], draw: (item: Item) => ReactElement): SectionRow[] {
+  if (items.length === 0) return [];
+  return [
+    { key: title, kind: "heading", draw: () => <ListHeading>{title}</ListHeading> },
+    ...items.map((item, index) => ({ key: `${title} ${index}`, kind: title, draw: () => draw(item) })),
+  ];
+}
+
+type Props = Pick<FlashListProps<SectionRow>, "ListHeaderComponent" | "ListFooterComponent" | "onEndReached">;
+
+/** One virtualised list of unlike sections. */
+export function SectionedList({ rows, ...props }: Props & { rows: SectionRow[] }) {
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={({ key }) => key}
+      getItemType={({ kind }) => kind}
+      renderItem={({ item }) => item.draw()}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      {...props}
+    />
+  );
+}
