@@ -1,13 +1,11 @@
-import { useEffect, useState } from "react";
 import { View } from "react-native";
 
+import { useSettled } from "@/hooks/use-settled";
 import type { LiveCall } from "@/modules/telecom/types";
 import { telecom } from "@/runtime/phone/telecom";
 import { showFailure } from "@/runtime/toast";
 
 import { RoundButton } from "./round-button";
-
-const DOUBLE_TAP_MS = 400;
 
 export function AnswerButtons({ call }: { call: LiveCall }) {
   const decline = () => telecom.decline(call.id, null).catch(showFailure);
@@ -25,18 +23,14 @@ export function AnswerButtons({ call }: { call: LiveCall }) {
  * both cases, or the second half of a double tap would hang up.
  */
 export function EndCallButton({ call, size }: { call: LiveCall; size?: number }) {
-  const [armedFor, setArmedFor] = useState(call.direction === "in" ? call.id : null);
-  useEffect(() => {
-    const timer = setTimeout(() => setArmedFor(call.id), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [call.id]);
+  const settled = useSettled(call.id, call.direction === "in");
   return (
     <RoundButton
       label="End call"
       icon="call-end"
       tone="error"
       size={size}
-      disabled={armedFor !== call.id}
+      disabled={!settled}
       onPress={() => telecom.hangUp(call.id).catch(showFailure)}
     />
   );

@@ -24,7 +24,11 @@ function RouteWatch() {
   useEffect(() => {
     const [, screen, callId] = path.split("/");
     if (screen === "post-call" && callId) postCallOpened(callId);
-    if (screen === "recents") telecom.clearMissedCalls().catch(showFailure);
+    if (screen !== "recents") return;
+    // Again on leaving, for the calls missed while it was open.
+    const clearMissed = () => void telecom.clearMissedCalls().catch(showFailure);
+    clearMissed();
+    return clearMissed;
   }, [path]);
   return null;
 }

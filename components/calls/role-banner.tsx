@@ -10,8 +10,7 @@ export function RoleBanner({ className }: { className?: string }) {
   if (!access || access.roleHeld) return null;
   return (
     <Banner
-      title="Not your default phone app"
-      message="Calls open in your other dialer and are not logged here."
+      message="Not your default phone app, so calls open elsewhere and are not logged."
       action={{ label: "Retry", onPress: retry.run }}
       className={className}
     />

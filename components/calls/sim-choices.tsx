@@ -1,10 +1,15 @@
+import { View } from "react-native";
+
 import { OptionGroup, OptionLink } from "@/components/ui/options";
+import { useSettled } from "@/hooks/use-settled";
 import { simName } from "@/lib/calls/sims";
 import type { Sim } from "@/modules/telecom/types";
 
+/** They appear where Call was just tapped, so they wait out a double tap. */
 export function SimChoices({ sims, onPick }: { sims: Sim[]; onPick: (sim: Sim) => void }) {
+  const settled = useSettled("sims");
   return (
-    <OptionGroup>
+<View pointerEvents={settled ? "auto" : "none"}><OptionGroup>
       {sims.map((sim) => (
         <OptionLink
           key={sim.accountId}
@@ -15,6 +20,6 @@ export function SimChoices({ sims, onPick }: { sims: Sim[]; onPick: (sim: Sim) =
           onPress={() => onPick(sim)}
         />
       ))}
-    </OptionGroup>
+    </OptionGroup></View>
   );
 }

@@ -23,7 +23,7 @@ export const STEPS: [Step, ...Step[]] = [
     points: [
       { icon: "edit-note", title: "Two taps after a call", detail: "Save a note and set a callback." },
       { icon: "mic-off", title: "It records no audio", detail: "Summaries are made from your own note." },
-      { icon: "lock", title: "No account, no tracking", detail: "Nothing leaves this phone unless you turn it on." },
+      { icon: "lock", title: "No account, no tracking", detail: "Your data stays on this phone unless you switch on AI summaries or sync." },
     ],
   },
   {
@@ -34,14 +34,14 @@ export const STEPS: [Step, ...Step[]] = [
     points: [
       { icon: "dialpad", title: "Default phone app", detail: "To show incoming calls and ask for your note." },
       { icon: "sim-card", title: "Phone", detail: "To place calls on either SIM." },
-      { icon: "history", title: "Call log", detail: "To fill gaps from now on. Older calls are left alone." },
+      { icon: "history", title: "Call log", detail: "To fill gaps in Recents, from now on." },
     ],
     requests: [requestPhoneAccess],
   },
   {
     icon: "notifications-active",
     tone: "violet",
-    title: "Know who, and be on time",
+    title: "Never miss a callback",
     lead: "Android asks about each of these. The app still works if you refuse.",
     points: [
       { icon: "people", title: "Contacts", detail: "To show names. They stay on this phone." },
@@ -53,7 +53,7 @@ export const STEPS: [Step, ...Step[]] = [
   {
     icon: "sticky-note-2",
     tone: "warning",
-    title: "See your last note as it rings",
+    title: "Your last note, right there when they ring",
     lead: "While the phone is locked, the call screen only says that there is a note, unless you turn this on.",
     points: [],
     offersLockScreenNotes: true,

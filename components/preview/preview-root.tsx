@@ -54,7 +54,7 @@ export function PreviewRoot() {
             type="button"
             aria-expanded={panelOpen}
             onClick={() => setPanelOpen(!panelOpen)}
-            className="absolute left-1/2 top-0 flex h-6 -translate-x-1/2 items-start"
+            className="absolute left-[84px] top-0 flex h-6 items-start"
           >
             <span className="rounded-b-lg bg-line px-2.5 text-[10px] font-semibold leading-4">Simulator</span>
           </button>

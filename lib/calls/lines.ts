@@ -14,7 +14,7 @@ type Caller = Pick<Participant, "name" | "number"> & Partial<Pick<LiveCall, "par
 
 /** The two lines at the head of a call screen. */
 export function callerHeading({ name, number, participants, isEmergency }: Caller, region: string | undefined) {
-  if (participants?.length) return { title: "Conference", detail: `${participants.length + 1} people, with you` };
+  if (participants?.length) return { title: "Conference", detail: `You and ${participants.length} others` };
   const title = isEmergency ? "Emergency call" : (name ?? "Unknown");
   if (number !== null) return { title, detail: formatNumber(number, region) };
   return { title, detail: name === null ? "Number withheld" : null };
