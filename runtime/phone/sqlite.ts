@@ -1,8 +1,9 @@
+import { ON_PHONE_PRAGMAS } from "@/lib/database/pragmas";
 import { openSqlite } from "@/lib/database/sqlite.device";
 import type { SqlConnection } from "@/lib/database/types";
 
 export async function openConnection(): Promise<SqlConnection> {
   const connection = await openSqlite();
-  await connection.exec("PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL");
+  await connection.exec(ON_PHONE_PRAGMAS);
   return connection;
 }

@@ -67,7 +67,12 @@ describe("the system log", () => {
     const { launch, talk, records, telecom } = await callRig();
     const id = await talk(MARA);
     const [entry] = await telecom.readJournal();
-    const rowAt = (offset) => ({ ...entry, id: `log${offset}`, number: "2025550143", startedAt: entry.startedAt + offset });
+    const rowAt = (offset) => ({
+      ...entry,
+      id: `log${offset}`,
+      number: "2025550143",
+      startedAt: entry.startedAt + offset,
+    });
     const { engine } = await launch({ readCallLog: async () => [rowAt(1500), rowAt(2000)] });
     await engine.fillFromLog();
     await engine.fillFromLog();
