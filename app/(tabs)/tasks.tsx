@@ -1,5 +1,34 @@
+import { router } from "expo-router";
+import { useState } from "react";
+
+import { TaskCalendar } from "@/components/tasks/task-calendar";
+import { TaskFilters } from "@/components/tasks/task-filters";
+import { TaskList } from "@/components/tasks/task-list";
+import { IconButton } from "@/components/ui/button";
 import { TabScreen } from "@/components/ui/screen";
+import type { TaskFilter } from "@/lib/tasks/agenda";
 
 export default function TasksTab() {
-  return <TabScreen title="Tasks">{null}</TabScreen>;
+  const [calendar, setCalendar] = useState(false);
+  const [filter, setFilter] = useState<TaskFilter>({ status: "open", type: null });
+  const actions = (
+    <>
+      <IconButton icon="add" look="solid" size={36} label="New task" onPress={() => router.navigate("/tasks/new")} />
+      <IconButton
+        icon={calendar ? "view-list" : "calendar-month"}
+        label={calendar ? "List" : "Calendar"}
+        onPress={() => setCalendar(!calendar)}
+      />
+    </>
+  );
+  return (
+    <TabScreen title="Tasks" actions={actions}>
+      <TaskFilters filter={filter} onChange={setFilter} />
+      {calendar ? (
+        <TaskCalendar filter={filter} />
+      ) : (
+        <TaskList key={`${filter.status} ${filter.type}`} filter={filter} />
+      )}
+    </TabScreen>
+  );
 }

@@ -9,17 +9,19 @@ import type { Sim } from "@/modules/telecom/types";
 export function SimChoices({ sims, onPick }: { sims: Sim[]; onPick: (sim: Sim) => void }) {
   const settled = useSettled("sims");
   return (
-<View pointerEvents={settled ? "auto" : "none"}><OptionGroup>
-      {sims.map((sim) => (
-        <OptionLink
-          key={sim.accountId}
-          icon="sim-card"
-          tone={sim.slot === 1 ? "violet" : "primary"}
-          label={sim.slot === null ? sim.label || "Other account" : simName(sim.slot)}
-          hint={(sim.slot !== null && sim.label) || undefined}
-          onPress={() => onPick(sim)}
-        />
-      ))}
-    </OptionGroup></View>
+    <View pointerEvents={settled ? "auto" : "none"}>
+      <OptionGroup>
+        {sims.map((sim) => (
+          <OptionLink
+            key={sim.accountId}
+            icon="sim-card"
+            tone={sim.slot === 1 ? "violet" : "primary"}
+            label={sim.slot === null ? sim.label || "Other account" : simName(sim.slot)}
+            hint={(sim.slot !== null && sim.label) || undefined}
+            onPress={() => onPick(sim)}
+          />
+        ))}
+      </OptionGroup>
+    </View>
   );
 }

@@ -23,7 +23,11 @@ export const STEPS: [Step, ...Step[]] = [
     points: [
       { icon: "edit-note", title: "Two taps after a call", detail: "Save a note and set a callback." },
       { icon: "mic-off", title: "It records no audio", detail: "Summaries are made from your own note." },
-      { icon: "lock", title: "No account, no tracking", detail: "Your data stays on this phone unless you switch on AI summaries or sync." },
+      {
+        icon: "lock",
+        title: "No account, no tracking",
+        detail: "Your data stays on this phone unless you switch on AI summaries or sync.",
+      },
     ],
   },
   {

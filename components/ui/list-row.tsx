@@ -8,6 +8,7 @@ import { Text } from "./text";
 interface ListRowProps {
   title: string;
   titleClassName?: string;
+  titleLines?: number;
   /** A second line: words, or anything else. */
   detail?: ReactNode;
   leading?: ReactNode;
@@ -20,7 +21,7 @@ interface ListRowProps {
 }
 
 export function ListRow(props: ListRowProps) {
-  const { title, titleClassName, detail, leading, trailing, onPress, before, after, className } = props;
+  const { title, titleClassName, titleLines = 1, detail, leading, trailing, onPress, before, after, className } = props;
   const Body = onPress ? Pressable : View;
   return (
     <View
@@ -39,7 +40,7 @@ export function ListRow(props: ListRowProps) {
       >
         {leading}
         <View className="flex-1 gap-0.5">
-          <Text variant="name" numberOfLines={1} className={titleClassName}>
+          <Text variant="name" numberOfLines={titleLines} className={titleClassName}>
             {title}
           </Text>
           {typeof detail === "string" ? (

@@ -19,7 +19,10 @@ export function section<Item>(title: string, items: Item[], draw: (item: Item) =
   ];
 }
 
-type Props = Pick<FlashListProps<SectionRow>, "ListHeaderComponent" | "ListFooterComponent" | "onEndReached">;
+type Props = Pick<
+  FlashListProps<SectionRow>,
+  "ListHeaderComponent" | "ListFooterComponent" | "ListEmptyComponent" | "onEndReached"
+>;
 
 /** One virtualised list of unlike sections. */
 export function SectionedList({ rows, ...props }: Props & { rows: SectionRow[] }) {
