@@ -28,6 +28,8 @@ const config: ExpoConfig = {
     "expo-router",
     "expo-sqlite",
     "expo-localization",
+    "expo-speech-recognition",
+    ["expo-audio", { enableBackgroundPlayback: false, enableBackgroundRecording: false }],
     "expo-contacts",
     ["expo-font", { android: { fonts: [{ fontFamily: "Inter", fontDefinitions: interFiles }] } }],
     [

@@ -1,3 +1,5 @@
+import { createLocalDictation } from "@/lib/dictation/dictation.local";
+
 import { createSimulatedAddressBook } from "./address-book";
 import { createHandset } from "./handset";
 import { createSimulatedSecureStore } from "./secure-store";
@@ -12,3 +14,7 @@ export const handset = createHandset({
 export const simulatedAddressBook = createSimulatedAddressBook(handset);
 export const simulatedTelecom = createSimulatedTelecom(handset, simulatedAddressBook.lookUp);
 export const simulatedSecureStore = createSimulatedSecureStore(handset);
+export const localDictation = createLocalDictation({
+  isDenied: () => handset.permissions.status("microphone") === "denied",
+  request: () => handset.permissions.request("microphone"),
+});

@@ -1,9 +1,10 @@
 import { watchCalls } from "./call-watch";
 import { startContacts } from "./contacts";
+import { watchNotes } from "./note-engine";
 import { showFailure } from "./toast";
 
 /** Each feature's start-up work, in order. One that fails does not hold up the rest. */
-const STEPS: (() => unknown)[] = [startContacts, watchCalls];
+const STEPS: (() => unknown)[] = [startContacts, watchCalls, watchNotes];
 
 let started = false;
 

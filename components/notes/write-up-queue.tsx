@@ -13,8 +13,7 @@ import { Text } from "@/components/ui/text";
 import { useAction } from "@/hooks/use-action";
 import { useWriteUpQueue } from "@/hooks/use-calls";
 import { useFormats, useLocale, useNow } from "@/hooks/use-time";
-import type { Party } from "@/lib/contacts/party";
-import { formatNumber } from "@/lib/numbers/engine";
+import { partyTitle, type Party } from "@/lib/contacts/party";
 import { callEngine } from "@/runtime/calls";
 
 /** A banner for the calls not yet written up. It draws nothing when there are none. */
@@ -31,7 +30,7 @@ export function WriteUpQueue({ className }: { className?: string }) {
 
   const [newest] = waiting;
   if (!newest) return null;
-  const who = ({ name, number }: Party) => name ?? (number ? formatNumber(number, region) : "Number withheld");
+  const who = (party: Party) => partyTitle(party, region);
 
   function open(id: string) {
     setListing(false);

@@ -74,11 +74,10 @@ function openDraft(first: Draft, journal: Journal, { rows, now }: DraftsOptions)
         throw new Refusal(`A note holds 5,000 characters. That would be ${excess} over, so it was not added.`);
       if (text !== get().text) change(rewrite(get(), text, now()), TYPING_PAUSE_MS);
     },
-    /** True from a change until `markSettled`. */
-    isUnsettled: () => journal.get(id) !== undefined,
-    async markSettled() {
+    /** Says that the callbacks in this text have been set. Words typed since then stay in the journal. */
+    async markSettled(text: string) {
       await flush();
-      if (get() === stored) await journal.remove(id);
+      if (get() === stored && get().text === text) await journal.remove(id);
     },
     isStored: () => get() === stored,
     isDiscarded: () => discarded,

@@ -1,0 +1,89 @@
+import { useState } from "react";
+import { View } from "react-native";
+
+import { ScheduleSheet } from "@/components/reminders/schedule-sheet";
+import { Card } from "@/components/ui/card";
+import { Checkbox } from "@/components/ui/checkbox";
+import { Chip } from "@/components/ui/chip";
+import { Tag } from "@/components/ui/tag";
+import { Text } from "@/components/ui/text";
+import { useAction } from "@/hooks/use-action";
+import { useFormats, useNow } from "@/hooks/use-time";
+import type { OpenDraft } from "@/lib/notes/drafts";
+import { isTemplateKey, type NoteItem } from "@/lib/notes/items";
+import type { PlannedItem } from "@/lib/notes/plan";
+import { noteEngine } from "@/runtime/note-engine";
+import { taskEngine } from "@/runtime/tasks";
+import { showToast } from "@/runtime/toast";
+
+import { ItemTitle } from "./item-title";
+
+const KINDS = {
+  callback: { label: "Callback", tone: "success" },
+  followup: { label: "Follow-up", tone: "violet" },
+  todo: { label: "To-do", tone: "primary" },
+} as const;
+
+function standingOf({ task, armed }: PlannedItem): string | null {
+  if (task) return task.status === "done" ? "Done" : "In Tasks";
+  return armed ? "Set when you leave" : null;
+}
+
+interface ActionItemCardProps {
+  draft: OpenDraft;
+  shown: NoteItem[];
+  planned: PlannedItem;
+}
+
+export function ActionItemCard({ draft, shown, planned }: ActionItemCardProps) {
+  const { item, task, title, dueAt, armed } = planned;
+  const now = useNow();
+  const formats = useFormats();
+  const [picking, setPicking] = useState(false);
+  // The tick shows at once, and gives way when the task list has caught up.
+  const [tapped, setTapped] = useState<boolean | null>(null);
+  const added = armed || task !== undefined;
+  if (tapped === added) setTapped(null);
+
+  const toggle = useAction(async (on: boolean) => {
+    const removed = on
+      ? await noteEngine.addItems(draft, shown, [item.key])
+      : await noteEngine.dropItem(draft, shown, item.key);
+    if (removed)
+      showToast({ message: "Task removed", action: { label: "Undo", run: () => taskEngine.restore(removed) } });
+    return true;
+  });
+  const correct = useAction(async (fix: { title?: string; dueAt?: Date }) => {
+    setPicking(false);
+    await noteEngine.correctItem(draft, shown, item.key, fix);
+    return true;
+  });
+
+  async function tick(on: boolean) {
+    setTapped(on);
+    if (!(await toggle.run(on))) setTapped(null);
+  }
+
+  const when = dueAt ? formats.moment(dueAt, now) + (dueAt <= now && !task ? " (passed)" : "") : "Add a time";
+  const standing = standingOf(planned);
+  return (
+    <Card nested className="flex-row items-start p-0 pr-3">
+      <Checkbox label={`Add as task: ${title}`} checked={tapped ?? added} onChange={tick} />
+      <View className="flex-1">
+        <ItemTitle title={title} onChange={(typed) => correct.run({ title: typed })} />
+        <Text variant="hint" numberOfLines={3} pointerEvents="none" className="-mt-2.5">
+          {isTemplateKey(item.key) ? "From the template" : `“${item.source}”`}
+          {standing && <Text variant="hint" className="font-semibold text-success-ink">{`  ${standing}`}</Text>}
+        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-1.5">
+          <Chip label={when} name={`${when}, change the time`} icon="schedule" onPress={() => setPicking(true)} />
+          <Tag {...KINDS[task?.type ?? item.kind]} />
+          {item.owner === "them" ? <Tag label="Their promise" tone="warning" /> : <Tag label="Mine" />}
+        </View>
+      </View>
+      {picking && (
+        <ScheduleSheet initial={dueAt} onPick={(at) => correct.run({ dueAt: at })} onClose={() => setPicking(false)} />
+      )}
+    </Card>
+  );
+}

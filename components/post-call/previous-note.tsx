@@ -1,0 +1,35 @@
+import { useState } from "react";
+import { Pressable } from "react-native";
+
+import { Text } from "@/components/ui/text";
+import type { CallRecord } from "@/drizzle/schema";
+import { useLastNote } from "@/hooks/use-notes";
+import { useFormats, useNow } from "@/hooks/use-time";
+import { noteLine, subjectOfCall } from "@/lib/notes/types";
+
+/** Two lines of the last note about this person. A tap shows the rest. */
+export function PreviousNote({ call }: { call: CallRecord }) {
+  const note = useLastNote(call, subjectOfCall(call).id).data;
+  const [whole, setWhole] = useState(false);
+  const now = useNow();
+  const formats = useFormats();
+  if (!note) return null;
+  return (
+    <Pressable
+      role="button"
+      aria-label="What you wrote last time"
+      accessibilityHint={noteLine(note)}
+      aria-expanded={whole}
+      onPress={() => setWhole(!whole)}
+      className="min-h-12 justify-center rounded-r-[10px] border-l-[3px] border-violet bg-violet/10 px-3 py-1.5 active:opacity-70"
+    >
+      <Text variant="detail" numberOfLines={whole ? undefined : 2} className="text-ink">
+        <Text variant="detail" className="font-semibold text-violet-ink">
+          Last time · {formats.day(note.createdAt, now)}
+          {"  "}
+        </Text>
+        {noteLine(note)}
+      </Text>
+    </Pressable>
+  );
+}

@@ -1,0 +1,69 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { Controller, useForm } from "react-hook-form";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { TextField } from "@/components/ui/field";
+import { Sheet } from "@/components/ui/sheet";
+import { useAction } from "@/hooks/use-action";
+import { templateRules, type Template } from "@/lib/templates/types";
+import { templateEngine } from "@/runtime/templates";
+import { showToast } from "@/runtime/toast";
+
+const FIELDS = [
+  { name: "name", label: "Name", placeholder: "Deposit taken" },
+  { name: "nextStep", label: "Next step", placeholder: "Book the job in" },
+  { name: "delayDays", label: "Days until it is due", inputMode: "numeric" },
+] as const;
+
+interface TemplateSheetProps {
+  /** Leave it out to add one. */
+  template?: Template;
+  all: Template[];
+  onClose: () => void;
+}
+
+export function TemplateSheet({ template, all, onClose }: TemplateSheetProps) {
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(templateRules(all.filter(({ id }) => id !== template?.id))),
+    defaultValues: {
+      name: template?.name ?? "",
+      nextStep: template?.nextStep ?? "",
+      delayDays: template?.delayDays ?? 1,
+    },
+  });
+  const save = useAction(() => handleSubmit((fields) => templateEngine.save(fields, template?.id).then(onClose))());
+  const remove = useAction(async (removed: Template) => {
+    await templateEngine.remove(removed.id);
+    onClose();
+    showToast({ message: "Template removed", action: { label: "Undo", run: () => templateEngine.restore(removed) } });
+  });
+
+  const footer = (
+    <View className="flex-row gap-3">
+      {template && (
+        <Button label="Remove" look="tinted" tone="error" onPress={() => remove.run(template)} className="flex-1" />
+      )}
+      <Button label="Save" onPress={save.run} className="flex-1" />
+    </View>
+  );
+  return (
+    <Sheet title={template ? "Edit template" : "New template"} onClose={onClose} footer={footer}>
+      {FIELDS.map(({ name, ...input }) => (
+        <Controller
+          key={name}
+          control={control}
+          name={name}
+          render={({ field, fieldState }) => (
+            <TextField
+              {...input}
+              value={String(field.value)}
+              onChangeText={field.onChange}
+              error={fieldState.error?.message}
+            />
+          )}
+        />
+      ))}
+    </Sheet>
+  );
+}

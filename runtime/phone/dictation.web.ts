@@ -1,0 +1,3 @@
+import { localDictation } from "@/preview/phone";
+
+export const dictation = localDictation.service;
