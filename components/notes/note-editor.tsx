@@ -9,6 +9,7 @@ import type { OpenDraft } from "@/lib/notes/drafts";
 import { ActionItems } from "./action-items";
 import { CallbackSection, type CallbackOptions } from "./callback-section";
 import { NoteComposer } from "./note-composer";
+import { NoteTasks } from "./note-tasks";
 import { TemplateChips } from "./template-chips";
 
 interface NoteEditorProps extends CallbackOptions {
@@ -24,6 +25,9 @@ export function NoteEditor({ draft, justEnded, ...options }: NoteEditorProps) {
   const drawRest = useDeferredValue(true, false);
   const callback = <CallbackSection draft={draft} view={view} {...options} />;
   const items = view.plan.items.length > 0 && <ActionItems draft={draft} view={view} />;
+  // After a call, a task that already shows as the callback or as an action item is not listed again.
+  const inSight = [view.plan.callback, ...view.plan.items.map(({ task }) => task)];
+  const listed = justEnded ? view.tasks.filter((task) => !inSight.includes(task)) : view.tasks;
 
   return (
     <>
@@ -35,6 +39,7 @@ export function NoteEditor({ draft, justEnded, ...options }: NoteEditorProps) {
       <NoteComposer draft={draft} />
       {drawRest && <ErrorGuard>{items && <Card>{items}</Card>}</ErrorGuard>}
       {!justEnded && callback}
+      {drawRest && <NoteTasks title={view.note.callId ? "Tasks from this call" : "Tasks from this note"} tasks={listed} />}
     </>
   );
 }

@@ -60,7 +60,7 @@ export function CallPage({ callId, remind }: { callId: string; remind: boolean }
               <NoteEditor
                 key={String(remind)}
                 draft={found.draft}
-                justEnded={remind}
+                
                 startPicking={remind}
                 unanswered={wentUnanswered(found.call)}
               />
