@@ -1,10 +1,10 @@
 import { useState } from "react";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 
 import { ScheduleSheet } from "@/components/reminders/schedule-sheet";
 import { Card } from "@/components/ui/card";
 import { Checkbox } from "@/components/ui/checkbox";
-import { Chip } from "@/components/ui/chip";
+import { Icon } from "@/components/ui/icon";
 import { Tag } from "@/components/ui/tag";
 import { Text } from "@/components/ui/text";
 import { useAction } from "@/hooks/use-action";
@@ -75,10 +75,22 @@ export function ActionItemCard({ draft, shown, planned }: ActionItemCardProps) {
           {isTemplateKey(item.key) ? "From the template" : `“${item.source}”`}
           {standing && <Text variant="hint" className="font-semibold text-success-ink">{`  ${standing}`}</Text>}
         </Text>
-        <View className="flex-row flex-wrap items-center gap-x-1.5">
-          <Chip label={when} name={`${when}, change the time`} icon="schedule" onPress={() => setPicking(true)} />
-          <Tag {...KINDS[task?.type ?? item.kind]} />
-          {item.owner === "them" ? <Tag label="Their promise" tone="warning" /> : <Tag label="Mine" />}
+        <View className="flex-row items-center gap-2">
+          <Pressable
+            role="button"
+            aria-label={`Change the time: ${when}`}
+            onPress={() => setPicking(true)}
+            className="min-h-12 flex-1 flex-row items-center gap-1.5 active:opacity-60"
+          >
+            <Icon name="schedule" size={16} tone="primary" />
+            <Text variant="detail" className="shrink font-medium text-primary-ink">
+              {when}
+            </Text>
+          </Pressable>
+          <View className="max-w-[45%] flex-row flex-wrap justify-end gap-1 py-1">
+            <Tag {...KINDS[task?.type ?? item.kind]} />
+            {item.owner === "them" ? <Tag label="Their promise" tone="warning" /> : <Tag label="Mine" />}
+          </View>
         </View>
       </View>
       {picking && (

@@ -22,7 +22,7 @@ export function ActionItems({ draft, view: { plan, shown } }: { draft: OpenDraft
 
   return (
     <View className="gap-2">
-      <View className="-my-2 min-h-12 flex-row items-center justify-between">
+      <View className="-my-3 min-h-12 flex-row items-center justify-between">
         <SectionLabel>Action items</SectionLabel>
         {offersAll && <Button label="Add all" look="plain" onPress={addAll.run} className="-mr-3" />}
       </View>

@@ -52,7 +52,7 @@ export function NoteBox({ draft, autoFocus, aside, children }: NoteBoxProps) {
             onChangeText={type}
             onFocus={() => setFocused(true)}
             onBlur={() => setFocused(false)}
-            placeholder="What was agreed? Try “cb tmrw 3pm”"
+            placeholder="Write a note, or “cb tmrw 3pm”"
             className="max-h-44 min-h-[76px] flex-1 border-0 bg-transparent leading-[22px] web:[field-sizing:content]"
           />
           {aside}

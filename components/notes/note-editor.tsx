@@ -39,7 +39,9 @@ export function NoteEditor({ draft, justEnded, ...options }: NoteEditorProps) {
       <NoteComposer draft={draft} />
       {drawRest && <ErrorGuard>{items && <Card>{items}</Card>}</ErrorGuard>}
       {!justEnded && callback}
-      {drawRest && <NoteTasks title={view.note.callId ? "Tasks from this call" : "Tasks from this note"} tasks={listed} />}
+      {drawRest && (
+        <NoteTasks title={view.note.callId ? "Tasks from this call" : "Tasks from this note"} tasks={listed} />
+      )}
     </>
   );
 }

@@ -1,20 +1,16 @@
-import { View } from "react-native";
-
 import { DeleteNote } from "@/components/notes/delete-note";
 import { NoteEditor } from "@/components/notes/note-editor";
+import { NotePage } from "@/components/notes/note-page";
 import { Button } from "@/components/ui/button";
-import { goBack, Page, ScrollBody } from "@/components/ui/screen";
+import { ScrollBody } from "@/components/ui/screen";
 import { Loaded } from "@/components/ui/states";
 import { Text } from "@/components/ui/text";
-import { useAction } from "@/hooks/use-action";
 import { useCallNote } from "@/hooks/use-call-note";
-import { useLeaving } from "@/hooks/use-leaving";
 import { usePlaceCall } from "@/hooks/use-place-call";
 import { useFormats, useLocale, useNow } from "@/hooks/use-time";
 import type { ShownCall } from "@/lib/calls/records";
 import { wentUnanswered } from "@/lib/notes/callbacks";
 import { formatNumber } from "@/lib/numbers/engine";
-import { leaveNote } from "@/runtime/note-engine";
 
 import { CallHeading, NoSuchCall } from "./call-heading";
 
@@ -30,26 +26,18 @@ export function CallPage({ callId, remind }: { callId: string; remind: boolean }
   const placeCall = usePlaceCall();
   const { call, draft } = opened.data ?? {};
   const { number, simSlot } = call ?? {};
-  const leave = async () => draft && leaveNote(draft);
-  const save = useAction(() => leave().then(goBack));
-  useLeaving(leave);
 
-  const footer = draft && (
-    <View className="flex-row gap-3">
-      {number && (
-        <Button
-          label="Call back"
-          icon="call"
-          tone="success"
-          onPress={() => placeCall({ number, simSlot })}
-          className="flex-1"
-        />
-      )}
-      <Button label="Save" look="tinted" onPress={save.run} className="flex-1" />
-    </View>
-  );
+  const callBack = number ? (
+    <Button
+      label="Call back"
+      icon="call"
+      tone="success"
+      onPress={() => placeCall({ number, simSlot })}
+      className="flex-1"
+    />
+  ) : null;
   return (
-    <Page title="Call details" actions={draft && <DeleteNote draft={draft} />} footer={footer}>
+    <NotePage title="Call details" draft={draft} actions={draft && <DeleteNote draft={draft} />} mainAction={callBack}>
       <Loaded query={opened}>
         {(found) =>
           found ? (
@@ -60,7 +48,7 @@ export function CallPage({ callId, remind }: { callId: string; remind: boolean }
               <NoteEditor
                 key={String(remind)}
                 draft={found.draft}
-                
+
                 startPicking={remind}
                 unanswered={wentUnanswered(found.call)}
               />
@@ -70,6 +58,6 @@ export function CallPage({ callId, remind }: { callId: string; remind: boolean }
           )
         }
       </Loaded>
-    </Page>
+    </NotePage>
   );
 }

@@ -1,14 +1,11 @@
 import { NoteEditor } from "@/components/notes/note-editor";
-import { Button } from "@/components/ui/button";
-import { goBack, Page, ScrollBody } from "@/components/ui/screen";
+import { NotePage } from "@/components/notes/note-page";
+import { ScrollBody } from "@/components/ui/screen";
 import { Loaded } from "@/components/ui/states";
-import { useAction } from "@/hooks/use-action";
 import { useCallNote } from "@/hooks/use-call-note";
-import { useLeaving } from "@/hooks/use-leaving";
 import { useTemplates } from "@/hooks/use-templates";
 import { wentUnanswered } from "@/lib/notes/callbacks";
 import { callEngine } from "@/runtime/calls";
-import { leaveNote } from "@/runtime/note-engine";
 
 import { CallHeading, NoSuchCall } from "./call-heading";
 import { PreviousNote } from "./previous-note";
@@ -17,16 +14,9 @@ export function PostCallScreen({ callId }: { callId: string }) {
   const opened = useCallNote(callId);
   // Read beside the call, so that the chips are there in the first frame.
   useTemplates();
-  const leave = async () => opened.data && leaveNote(opened.data.draft);
-  const save = useAction(async () => {
-    await leave();
-    await callEngine.finishWriteUp(callId);
-    goBack();
-  });
-  useLeaving(leave);
 
   return (
-    <Page title="After the call" footer={<Button label="Save" icon="check" onPress={save.run} />}>
+    <NotePage title="After the call" draft={opened.data?.draft} onSave={() => callEngine.finishWriteUp(callId)}>
       <Loaded query={opened}>
         {(found) =>
           found ? (
@@ -40,6 +30,6 @@ export function PostCallScreen({ callId }: { callId: string }) {
           )
         }
       </Loaded>
-    </Page>
+    </NotePage>
   );
 }

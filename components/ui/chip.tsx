@@ -19,10 +19,12 @@ interface ChipProps {
   icon?: IconName;
   tone?: Tone;
   disabled?: boolean;
+  /** For the drawn pill. */
+  className?: string;
 }
 
 /** Drawn 36 high inside a target of 48, so rows of chips need no gap between them. */
-export function Chip({ label, name, onPress, on, icon, tone = "primary", disabled }: ChipProps) {
+export function Chip({ label, name, onPress, on, icon, tone = "primary", disabled, className }: ChipProps) {
   const { fill, onFill, ink } = useTone(tone);
   const neutrals = useNeutrals();
   return (
@@ -35,7 +37,7 @@ export function Chip({ label, name, onPress, on, icon, tone = "primary", disable
       className={cn("min-h-12 min-w-12 max-w-full justify-center active:opacity-70", disabled && "opacity-40")}
     >
       <View
-        className="min-h-9 flex-row items-center justify-center gap-1.5 rounded-[20px] border px-3.5"
+        className={cn("min-h-9 flex-row items-center justify-center gap-1.5 rounded-[20px] border px-3.5", className)}
         style={{ backgroundColor: on ? fill : neutrals.surface, borderColor: on ? fill : neutrals.line }}
       >
         {icon && <Icon name={icon} size={16} color={on ? onFill : ink} />}

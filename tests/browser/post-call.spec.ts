@@ -4,7 +4,8 @@ const OTHER = "+1 202 555 0188";
 
 const chip = (page, words) => page.getByRole("button", { name: new RegExp(`^${words}`) });
 const item = (page, title) => page.getByRole("checkbox", { name: `Add as task: ${title}` });
-const openCallPage = (page, postCallUrl, query = "") => page.goto(postCallUrl.replace("/post-call/", "/calls/") + query);
+const openCallPage = (page, postCallUrl, query = "") =>
+  page.goto(postCallUrl.replace("/post-call/", "/calls/") + query);
 
 /** The note of the call page that is open shows exactly one task, due then. */
 async function expectOnlyCallback(page, phone, when) {
@@ -49,7 +50,10 @@ test("another chip moves the same callback, and Undo takes each step back", asyn
 });
 
 for (const exit of ["Save", "Back"]) {
-  test(`"cb tmrw 3pm" and ${exit}, right after the keystroke, keep the note and set the callback`, async ({ page, phone }) => {
+  test(`"cb tmrw 3pm" and ${exit}, right after the keystroke, keep the note and set the callback`, async ({
+    page,
+    phone,
+  }) => {
     await phone.takeCall();
     const url = page.url();
     await phone.note.pressSequentially("cb tmrw 3pm");
@@ -140,7 +144,10 @@ test("action items are corrected in place and added once, and outlive their note
   await expect(page.getByRole("list", { name: "Tasks from this call" }).getByRole("listitem")).toHaveCount(2);
 });
 
-test("an open callback is moved in one tap when the call back goes unanswered, and closed when it connects", async ({ page, phone }) => {
+test("an open callback is moved in one tap when the call back goes unanswered, and closed when it connects", async ({
+  page,
+  phone,
+}) => {
   await phone.takeCall();
   const first = page.url();
   await chip(page, "In 1 hour").click();
@@ -196,7 +203,10 @@ test("dictation appends, stops for a call, and says when the microphone is denie
   await expect(phone.text("the microphone is not allowed")).toBeVisible();
 });
 
-test("a call left with nothing written waits in the queue, and Remind me opens ready to pick a time", async ({ page, phone }) => {
+test("a call left with nothing written waits in the queue, and Remind me opens ready to pick a time", async ({
+  page,
+  phone,
+}) => {
   await phone.takeCall();
   const url = page.url();
   await phone.button("Back").click();
