@@ -1,5 +1,7 @@
 import type { ExpoConfig } from "expo/config";
 
+import unusedPermissions from "./plugins/unused-permissions.json";
+
 const INTER_WEIGHTS = { 300: "Light", 400: "Regular", 500: "Medium", 600: "SemiBold", 700: "Bold" };
 const interFiles = Object.entries(INTER_WEIGHTS).map(([weight, name]) => ({
   path: `./node_modules/@expo-google-fonts/inter/${weight}${name}/Inter_${weight}${name}.ttf`,
@@ -17,6 +19,10 @@ const config: ExpoConfig = {
   icon: "./assets/icon.png",
   android: {
     package: "app.callmanager.dialer",
+    allowBackup: false,
+    // The modules' own manifests declare the rest.
+    permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
+    blockedPermissions: Object.values(unusedPermissions).flat(),
     adaptiveIcon: {
       foregroundImage: "./assets/icon-mark.png",
       monochromeImage: "./assets/icon-mark.png",
@@ -31,6 +37,9 @@ const config: ExpoConfig = {
     "expo-speech-recognition",
     ["expo-audio", { enableBackgroundPlayback: false, enableBackgroundRecording: false }],
     "expo-contacts",
+    "expo-speech-recognition",
+    ["expo-build-properties", { android: { minSdkVersion: 30 } }],
+    "./plugins/with-nothing-leaving",
     ["expo-font", { android: { fonts: [{ fontFamily: "Inter", fontDefinitions: interFiles }] } }],
     [
       "expo-splash-screen",
