@@ -2,6 +2,7 @@ import { useState } from "react";
 import { Pressable, View } from "react-native";
 
 import { ScheduleSheet } from "@/components/reminders/schedule-sheet";
+import { TASK_TYPES } from "@/components/tasks/task-types";
 import { Card } from "@/components/ui/card";
 import { Checkbox } from "@/components/ui/checkbox";
 import { Icon } from "@/components/ui/icon";
@@ -17,12 +18,6 @@ import { taskEngine } from "@/runtime/tasks";
 import { showToast } from "@/runtime/toast";
 
 import { ItemTitle } from "./item-title";
-
-const KINDS = {
-  callback: { label: "Callback", tone: "success" },
-  followup: { label: "Follow-up", tone: "violet" },
-  todo: { label: "To-do", tone: "primary" },
-} as const;
 
 function standingOf({ task, armed }: PlannedItem): string | null {
   if (task) return task.status === "done" ? "Done" : "In Tasks";
@@ -66,6 +61,7 @@ export function ActionItemCard({ draft, shown, planned }: ActionItemCardProps) {
 
   const when = dueAt ? formats.moment(dueAt, now) + (dueAt <= now && !task ? " (passed)" : "") : "Add a time";
   const standing = standingOf(planned);
+  const kind = TASK_TYPES[task?.type ?? item.kind];
   return (
     <Card nested className="flex-row items-start p-0 pr-3">
       <Checkbox label={`Add as task: ${title}`} checked={tapped ?? added} onChange={tick} />
@@ -88,7 +84,7 @@ export function ActionItemCard({ draft, shown, planned }: ActionItemCardProps) {
             </Text>
           </Pressable>
           <View className="max-w-[45%] flex-row flex-wrap justify-end gap-1 py-1">
-            <Tag {...KINDS[task?.type ?? item.kind]} />
+            <Tag label={kind.word} tone={kind.tone} />
             {item.owner === "them" ? <Tag label="Their promise" tone="warning" /> : <Tag label="Mine" />}
           </View>
         </View>

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { Pressable } from "react-native";
 
 import { Input } from "@/components/ui/field";
@@ -18,6 +18,10 @@ export function ItemTitle({ title, onChange }: ItemTitleProps) {
     if (typed === null) return;
     if (typed.trim() === "" || typed === title || (await onChange(typed))) setTyped(null);
   }
+
+  // Android sends no blur when the screen is left with the box still open.
+  const finishOnLeaving = useEffectEvent(finish);
+  useEffect(() => () => void finishOnLeaving(), []);
 
   if (typed !== null) {
     return (

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
+import { TaskRow } from "@/components/tasks/task-row";
 import { Card, SectionLabel } from "@/components/ui/card";
-import { ListRow } from "@/components/ui/list-row";
 import type { Task } from "@/drizzle/schema";
 
 export function NoteTasks({ title, tasks }: { title: string; tasks: Task[] }) {
@@ -12,7 +12,7 @@ export function NoteTasks({ title, tasks }: { title: string; tasks: Task[] }) {
       <Card role="list" aria-label={title} className="overflow-hidden p-0">
         {tasks.map((task) => (
           <View key={task.id} role="listitem" className="-mb-px">
-            <ListRow title={task.title} />
+            <TaskRow task={task} />
           </View>
         ))}
       </Card>

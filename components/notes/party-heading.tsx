@@ -5,7 +5,7 @@ import { Pressable, View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { useLocale } from "@/hooks/use-time";
+import { useHomeRegion } from "@/hooks/use-region";
 import { partyPath, partyTitle, type Party } from "@/lib/contacts/party";
 
 /** Who a note is about. It leads to their page, where they have one. */
@@ -16,7 +16,7 @@ export function PartyHeading({
   party: Party & { photoUri?: string | null };
   children?: ReactNode;
 }) {
-  const { region } = useLocale();
+  const region = useHomeRegion();
   const path = partyPath(party);
   const Body = path ? Pressable : View;
   return (

@@ -12,7 +12,8 @@ import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useAction } from "@/hooks/use-action";
 import { useWriteUpQueue } from "@/hooks/use-calls";
-import { useFormats, useLocale, useNow } from "@/hooks/use-time";
+import { useHomeRegion } from "@/hooks/use-region";
+import { useFormats, useNow } from "@/hooks/use-time";
 import { partyTitle, type Party } from "@/lib/contacts/party";
 import { callEngine } from "@/runtime/calls";
 
@@ -20,7 +21,7 @@ import { callEngine } from "@/runtime/calls";
 export function WriteUpQueue({ className }: { className?: string }) {
   const waiting = useWriteUpQueue().data ?? [];
   const [listing, setListing] = useState(false);
-  const { region } = useLocale();
+  const region = useHomeRegion();
   const formats = useFormats();
   const now = useNow();
   const skip = useAction(async (ids: string[]) => {

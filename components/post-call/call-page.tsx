@@ -7,7 +7,8 @@ import { Loaded } from "@/components/ui/states";
 import { Text } from "@/components/ui/text";
 import { useCallNote } from "@/hooks/use-call-note";
 import { usePlaceCall } from "@/hooks/use-place-call";
-import { useFormats, useLocale, useNow } from "@/hooks/use-time";
+import { useHomeRegion } from "@/hooks/use-region";
+import { useFormats, useNow } from "@/hooks/use-time";
 import type { ShownCall } from "@/lib/calls/records";
 import { wentUnanswered } from "@/lib/notes/callbacks";
 import { formatNumber } from "@/lib/numbers/engine";
@@ -15,7 +16,7 @@ import { formatNumber } from "@/lib/numbers/engine";
 import { CallHeading, NoSuchCall } from "./call-heading";
 
 function CallTime({ call: { startedAt, name, number } }: { call: ShownCall }) {
-  const { region } = useLocale();
+  const region = useHomeRegion();
   const when = useFormats().moment(startedAt, useNow());
   return <Text variant="detail">{name && number ? `${when} · ${formatNumber(number, region)}` : when}</Text>;
 }
