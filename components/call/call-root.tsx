@@ -30,7 +30,7 @@ function CallScreen() {
   useEffect(() => void telecom.callScreenDrawn(), []);
   return (
     <LinearGradient colors={BACKDROP} locations={[0, 0.7]} style={{ flex: 1, paddingTop: top, paddingBottom: bottom }}>
-      <View role="main" aria-label="Call screen" className="flex-1">
+      <View role="region" aria-label="Call screen" className="flex-1">
         <ErrorGuard fallback={<BareCall />}>
           <CallStage />
         </ErrorGuard>

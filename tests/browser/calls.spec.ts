@@ -4,7 +4,7 @@ const OMAR = { givenName: "Omar", familyName: "Reyes", phones: ["+1 202 555 0177
 const STRANGER = "+1 202 555 0199";
 const CONTACTS = { contacts: [MARA, OMAR] };
 
-const callScreen = (page) => page.getByRole("main", { name: "Call screen" });
+const callScreen = (page) => page.getByRole("region", { name: "Call screen" });
 const states = async (phone) => (await phone.simulator.calls()).map(({ state }) => state);
 const shade = async (phone) => (await phone.simulator.notifications()).map(({ title }) => title);
 
@@ -262,7 +262,7 @@ test("a double tap on End call ends one line", async ({ phone }) => {
   await expect(phone.button("End call")).toBeEnabled();
   await phone.button("End call").evaluate(async (button) => {
     button.click();
-    await new Promise(requestAnimationFrame);
+    await new Promise((resolve) => setTimeout(resolve));
     button.click();
   });
   await expect(phone.button("End call")).toBeEnabled();

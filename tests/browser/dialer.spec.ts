@@ -90,7 +90,7 @@ test("a label tags only the next call, and shows when that number rings", async 
   await expect(phone.button("Supplier")).toHaveAttribute("aria-pressed", "false");
 
   await phone.simulator.ring({ number: MARA.phones[0] });
-  await expect(page.getByRole("main", { name: "Call screen" })).toContainText("Supplier");
+  await expect(page.getByRole("region", { name: "Call screen" })).toContainText("Supplier");
 });
 
 test("a double tap on Call places one call, and Call with nothing typed recalls it", async ({ phone, page }) => {
@@ -160,5 +160,5 @@ test("with the role declined, calls hand off, a note is offered, and Retry mends
   await phone.button("Open").click();
   await expect(phone.text("Not your default phone app")).toBeHidden();
   await phone.simulator.ring({ number: MARA.phones[0] });
-  await expect(page.getByRole("main", { name: "Call screen" })).toBeVisible();
+  await expect(page.getByRole("region", { name: "Call screen" })).toBeVisible();
 });
