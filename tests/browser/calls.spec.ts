@@ -120,7 +120,9 @@ test("declining with a message sends it, and opens no post-call screen", async (
   await expect(callScreen(page).getByRole("heading")).toHaveText("Unknown");
   await phone.button("Reply with a message").click();
   await page.getByRole("button", { name: /I'll call you back/ }).click();
-  await expect.poll(phone.simulator.texts).toEqual([{ number: STRANGER, message: "Can't talk now. I'll call you back." }]);
+  await expect
+    .poll(phone.simulator.texts)
+    .toEqual([{ number: STRANGER, message: "Can't talk now. I'll call you back." }]);
   await phone.tab("Recents").click();
   await expect(phone.text("Declined · SIM 1")).toBeVisible();
 });
@@ -202,7 +204,10 @@ test("a bar leads back to the call from a tab and from a page", async ({ phone, 
   await expect(bar).toBeHidden();
 });
 
-test("a call missed while the app was dead is in Recents once, which clears its notification", async ({ phone, page }) => {
+test("a call missed while the app was dead is in Recents once, which clears its notification", async ({
+  phone,
+  page,
+}) => {
   await phone.start(CONTACTS);
   await phone.simulator.missCallWhileDead({ number: MARA.phones[0] });
   await page.reload();
