@@ -43,7 +43,7 @@ export default defineConfig([
   { ignores: ["dist", "android", ".cache", ".expo", "test-results", "drizzle/migrations", "expo-env.d.ts"] },
   expoConfig,
   {
-    files: ["**/*.{ts,tsx,mts}"],
+    files: ["**/*.{ts,tsx}"],
     rules: { "@typescript-eslint/no-explicit-any": "error", "import/no-named-as-default-member": "off" },
   },
   {
