@@ -46,6 +46,15 @@ const config: ExpoConfig = {
       { image: "./assets/icon.png", imageWidth: 120, backgroundColor: "#F8FAFF", dark: { backgroundColor: "#0D0F14" } },
     ],
   ],
+  extra: {
+    drive: {
+      folderUrl: process.env.DRIVE_FOLDER_URL,
+      authorizationEndpoint: process.env.DRIVE_AUTHORIZATION_ENDPOINT,
+      tokenEndpoint: process.env.DRIVE_TOKEN_ENDPOINT,
+      clientId: process.env.DRIVE_CLIENT_ID,
+      scope: process.env.DRIVE_SCOPE,
+    },
+  },
   experiments: { reactCompiler: true },
 };
 

@@ -1,5 +1,6 @@
 import "expo";
 import "./global.css";
+import "./runtime/sync-task";
 
 import { AppRegistry } from "react-native";
 

@@ -1,6 +1,7 @@
 import { createLocalDictation } from "@/lib/dictation/dictation.local";
 
 import { createSimulatedAddressBook } from "./address-book";
+import { createSimulatedDrive } from "./drive";
 import { createHandset } from "./handset";
 import { createSimulatedSecureStore } from "./secure-store";
 import { createSimulatedTelecom } from "./telecom";
@@ -18,3 +19,4 @@ export const localDictation = createLocalDictation({
   isDenied: () => handset.permissions.status("microphone") === "denied",
   request: () => handset.permissions.request("microphone"),
 });
+export const simulatedDrive = createSimulatedDrive(handset);

@@ -1,11 +1,12 @@
 import type { PermissionName } from "./permissions";
-import { handset, localDictation, simulatedAddressBook, simulatedTelecom } from "./phone";
+import { handset, localDictation, simulatedAddressBook, simulatedDrive, simulatedTelecom } from "./phone";
 
 /** What the control panel and the browser tests drive, as `window.simulator`. */
 export const simulator = {
   ...simulatedTelecom.controls,
   ...simulatedAddressBook.controls,
   speak: localDictation.speak,
+  setDrive: simulatedDrive.setMode,
   now: handset.now,
   advance: handset.advance,
   /** Only a reload ends the page's JavaScript, so here the app keeps its listeners and is opened again. */

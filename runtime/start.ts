@@ -1,10 +1,12 @@
 import { watchCalls } from "./call-watch";
 import { startContacts } from "./contacts";
 import { watchNotes } from "./note-engine";
+import { startDailySync } from "./daily-sync";
+import { finishErase } from "./erase";
 import { showFailure } from "./toast";
 
 /** Each feature's start-up work, in order. One that fails does not hold up the rest. */
-const STEPS: (() => unknown)[] = [startContacts, watchCalls, watchNotes];
+const STEPS: (() => unknown)[] = [finishErase, startContacts, watchCalls, watchNotes, startDailySync];
 
 let started = false;
 

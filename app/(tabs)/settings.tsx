@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 
 import { CallOptions } from "@/components/settings/call-options";
+import { EraseOption } from "@/components/settings/erase-option";
 import { VibrationOptions } from "@/components/settings/vibration-options";
 import { OptionGroup, OptionLink } from "@/components/ui/options";
 import { ScrollBody, TabScreen } from "@/components/ui/screen";
@@ -59,6 +60,9 @@ export default function SettingsTab() {
             value={premium ? "Premium" : "Free"}
             onPress={open("/paywall")}
           />
+        </OptionGroup>
+        <OptionGroup>
+          <EraseOption />
         </OptionGroup>
       </ScrollBody>
     </TabScreen>

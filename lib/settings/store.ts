@@ -4,7 +4,7 @@ import { createQueue } from "@/lib/queue";
 
 import { settingsSchema, type Settings } from "./types";
 
-const STORAGE_KEY = "settings";
+export const SETTINGS_KEY = "settings";
 
 export interface SettingsStorage {
   getItem(key: string): Promise<string | null> | string | null;
@@ -17,7 +17,7 @@ export function createSettings(storage: SettingsStorage) {
 
   /** Never rejects: with unreadable settings the defaults serve, so that calls still work. */
   const loaded = enqueue(async () => {
-    store.setState(settingsSchema.parse(JSON.parse((await storage.getItem(STORAGE_KEY)) ?? "{}")));
+    store.setState(settingsSchema.parse(JSON.parse((await storage.getItem(SETTINGS_KEY)) ?? "{}")));
   }).catch(() => {});
 
   /** Shows the change at once, and takes it back if it cannot be stored. */
@@ -26,7 +26,7 @@ export function createSettings(storage: SettingsStorage) {
       const before = store.getState();
       store.setState(next(before), true);
       try {
-        await storage.setItem(STORAGE_KEY, JSON.stringify(store.getState()));
+        await storage.setItem(SETTINGS_KEY, JSON.stringify(store.getState()));
       } catch (error) {
         store.setState(before, true);
         throw error;

@@ -34,6 +34,8 @@ export const settingsSchema = z.object({
 
   syncEnabled: toggle(false),
   lastSyncAt: epochMs,
+  /** The fingerprint of the file that this phone last uploaded. */
+  lastUpload: z.catch(z.nullable(z.string()), null),
 
   premium: toggle(false),
 });

@@ -1,0 +1,34 @@
+import * as z from "zod/mini";
+
+import { Refusal } from "@/lib/failure";
+
+const LOOPBACK = ["localhost", "127.0.0.1", "[::1]"];
+
+/** A token sent over plain HTTP could be read on the way. */
+function isPrivateChannel(address: string): boolean {
+  const { protocol, hostname } = new URL(address);
+  return protocol === "https:" || (protocol === "http:" && LOOPBACK.includes(hostname));
+}
+
+const address = z.url({ abort: true }).check(z.refine(isPrivateChannel));
+
+const configSchema = z.object({
+  folderUrl: address,
+  authorizationEndpoint: address,
+  tokenEndpoint: address,
+  clientId: z.string().check(z.trim(), z.minLength(1)),
+  scope: z.optional(z.string()),
+});
+
+export type DriveConfig = z.infer<typeof configSchema>;
+
+/** Null when no drive is set. A drive that is half set is refused, never swapped for the local version. */
+export function readDriveConfig(given: Partial<DriveConfig> = {}): DriveConfig | null {
+  if (!Object.values(given).some(Boolean)) return null;
+  const { data, error } = configSchema.safeParse(given);
+  if (data) return { ...data, folderUrl: data.folderUrl.replace(/\/*$/, "/") };
+  const fields = error.issues.map(({ path }) => path.join(".")).join(", ");
+  throw new Refusal(
+    `The drive is set up wrongly in this version of the app (${fields}). It needs a client id and HTTPS addresses.`,
+  );
+}
