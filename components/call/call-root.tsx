@@ -1,5 +1,5 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { useEffect } from "react";
+import { useEffect, useLayoutEffect } from "react";
 import { View } from "react-native";
 import { SafeAreaProvider, useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -9,6 +9,7 @@ import { CALL_NAVY, PALETTE } from "@/constants/palette";
 import { useLiveCalls } from "@/hooks/use-live-calls";
 import { byUrgency } from "@/lib/calls/lines";
 import { telecom } from "@/runtime/phone/telecom";
+import { showToast } from "@/runtime/toast";
 
 import { BareCall } from "./bare-call";
 import { CallEnded } from "./call-ended";
@@ -27,6 +28,8 @@ function CallStage() {
 
 function CallScreen() {
   const { top, bottom } = useSafeAreaInsets();
+  // Both roots share the toast. The app's last one would cover Answer, and could name a task over the lock screen.
+  useLayoutEffect(() => showToast(null), []);
   useEffect(() => void telecom.callScreenDrawn(), []);
   return (
     <LinearGradient colors={BACKDROP} locations={[0, 0.7]} style={{ flex: 1, paddingTop: top, paddingBottom: bottom }}>

@@ -22,7 +22,6 @@ export function ReturnBar({ call, top }: { call: LiveCall; top: number }) {
   return (
     <Pressable
       role="button"
-      aria-label={`Return to call with ${who}`}
       onPress={() => telecom.showCallScreen().catch(showFailure)}
       className="active:opacity-80"
       style={{ backgroundColor: fill, paddingTop: top }}
@@ -30,7 +29,7 @@ export function ReturnBar({ call, top }: { call: LiveCall; top: number }) {
       <View className="min-h-12 flex-row items-center gap-2 px-5">
         <Icon name="phone-in-talk" size={20} color={onFill} />
         <Text variant="name" numberOfLines={1} className="flex-1 text-on-success">
-          {who}
+          Return to call · {who}
         </Text>
         <CallStatus call={call} className="text-on-success" />
         <Icon name="chevron-right" size={20} color={onFill} />

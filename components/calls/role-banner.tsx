@@ -10,7 +10,7 @@ export function RoleBanner({ className }: { className?: string }) {
   if (!access || access.roleHeld) return null;
   return (
     <Banner
-      message="Not your default phone app, so calls open elsewhere and are not logged."
+      message="Not your default phone app, so calls are not logged here."
       action={{ label: "Retry", onPress: retry.run }}
       className={className}
     />

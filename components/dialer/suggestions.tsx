@@ -45,7 +45,7 @@ function MatchRow({ name, number, label, photoUri }: Pick<KeypadMatch, "name" | 
   return (
     <Pressable
       role="button"
-      aria-label={`Ring ${name}, ${phone}`}
+      accessibilityHint="Calls this number"
       onPress={() => dialFromKeypad(number).catch(showFailure)}
       className="min-h-14 flex-row items-center gap-3 border-b border-line px-5 active:opacity-60"
     >

@@ -188,7 +188,7 @@ test("a conference gives a record for each person and one post-call screen", asy
 });
 
 test("a bar leads back to the call from a tab and from a page", async ({ phone, page }) => {
-  const bar = phone.button("Return to call with Mara Quill");
+  const bar = page.getByRole("button", { name: "Return to call · Mara Quill" });
   await phone.start(CONTACTS);
   await phone.answer();
   await phone.button("Minimise").click();
@@ -251,6 +251,16 @@ test("an older call's Add a note notification opens that call, not the latest", 
   await expect(page).toHaveURL(new RegExp(`/post-call/${id.split(":")[1]}$`));
   await phone.button("Save").click();
   await expect(phone.text("1 call to write up")).toBeVisible();
+});
+
+test("the app's passing message does not follow a call onto the lock screen", async ({ phone }) => {
+  await phone.start();
+  await phone.button("Call").click();
+  await expect(phone.text("Type a number to call")).toBeVisible();
+  await phone.simulator.setLocked(true);
+  await phone.simulator.ring({ number: STRANGER });
+  await expect(phone.button("Answer")).toBeVisible();
+  expect(await phone.text("Type a number to call").count()).toBe(0);
 });
 
 test("a call from a car waits for a SIM", async ({ phone, page }) => {

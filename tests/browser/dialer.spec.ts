@@ -12,7 +12,7 @@ async function hold(page, button, outcome) {
 }
 
 test("T9 finds a contact by name and by number, without moving the keys", async ({ phone, page }) => {
-  const match = page.getByRole("button", { name: /^Ring Mara Quill/ });
+  const match = page.getByRole("button", { name: /^Mara Quill/ });
   await page.setViewportSize({ width: 360, height: 640 });
   await phone.start({ contacts: [MARA] });
   const before = await key(page, 5).boundingBox();
