@@ -37,6 +37,7 @@ const config: ExpoConfig = {
     "expo-speech-recognition",
     ["expo-audio", { enableBackgroundPlayback: false, enableBackgroundRecording: false }],
     "expo-contacts",
+    ["expo-notifications", { icon: "./assets/icon-notification.png", color: "#0057FF" }],
     "expo-speech-recognition",
     ["expo-build-properties", { android: { minSdkVersion: 30 } }],
     "./plugins/with-nothing-leaving",

@@ -3,6 +3,7 @@ import { createLocalDictation } from "@/lib/dictation/dictation.local";
 import { createSimulatedAddressBook } from "./address-book";
 import { createSimulatedDrive } from "./drive";
 import { createHandset } from "./handset";
+import { createSimulatedReminders } from "./reminders";
 import { createSimulatedSecureStore } from "./secure-store";
 import { createSimulatedTelecom } from "./telecom";
 
@@ -14,6 +15,7 @@ export const handset = createHandset({
 
 export const simulatedAddressBook = createSimulatedAddressBook(handset);
 export const simulatedTelecom = createSimulatedTelecom(handset, simulatedAddressBook.lookUp);
+export const simulatedReminders = createSimulatedReminders(handset);
 export const simulatedSecureStore = createSimulatedSecureStore(handset);
 export const localDictation = createLocalDictation({
   isDenied: () => handset.permissions.status("microphone") === "denied",

@@ -1,9 +1,17 @@
 import type { PermissionName } from "./permissions";
-import { handset, localDictation, simulatedAddressBook, simulatedDrive, simulatedTelecom } from "./phone";
+import {
+  handset,
+  localDictation,
+  simulatedAddressBook,
+  simulatedDrive,
+  simulatedReminders,
+  simulatedTelecom,
+} from "./phone";
 
 /** What the control panel and the browser tests drive, as `window.simulator`. */
 export const simulator = {
   ...simulatedTelecom.controls,
+  ...simulatedReminders.controls,
   ...simulatedAddressBook.controls,
   speak: localDictation.speak,
   setDrive: simulatedDrive.setMode,

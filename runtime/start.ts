@@ -3,10 +3,11 @@ import { startContacts } from "./contacts";
 import { watchNotes } from "./note-engine";
 import { startDailySync } from "./daily-sync";
 import { finishErase } from "./erase";
+import { startReminders } from "./reminders";
 import { showFailure } from "./toast";
 
 /** Each feature's start-up work, in order. One that fails does not hold up the rest. */
-const STEPS: (() => unknown)[] = [finishErase, startContacts, watchCalls, watchNotes, startDailySync];
+const STEPS: (() => unknown)[] = [finishErase, startReminders, startContacts, watchCalls, watchNotes, startDailySync];
 
 let started = false;
 

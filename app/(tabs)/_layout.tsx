@@ -6,6 +6,7 @@ import { Icon, type IconName } from "@/components/ui/icon";
 import { screenLayout } from "@/components/ui/screen-boundary";
 import { Text } from "@/components/ui/text";
 import { useSetting } from "@/hooks/use-settings";
+import { useOverdueCallbackCount } from "@/hooks/use-tasks";
 import { useNeutrals, useTone } from "@/hooks/use-theme";
 
 function tab(title: string, icon: IconName) {
@@ -24,6 +25,8 @@ function tab(title: string, icon: IconName) {
 export default function TabsLayout() {
   const { surface, line, muted } = useNeutrals();
   const primary = useTone("primary");
+  const error = useTone("error");
+  const overdue = useOverdueCallbackCount();
   const insets = useSafeAreaInsets();
   const onboarded = useSetting("onboarded");
   if (!onboarded) return <Onboarding />;
@@ -41,7 +44,17 @@ export default function TabsLayout() {
       <Tabs.Screen name="index" options={tab("Dialer", "dialpad")} />
       <Tabs.Screen name="recents" options={tab("Recents", "history")} />
       <Tabs.Screen name="contacts" options={tab("Contacts", "people")} />
-      <Tabs.Screen name="tasks" options={tab("Tasks", "task-alt")} />
+      <Tabs.Screen
+        name="tasks"
+        options={{
+          ...tab("Tasks", "task-alt"),
+          ...(overdue > 0 && {
+            tabBarBadge: overdue > 99 ? "99+" : overdue,
+            tabBarBadgeStyle: { backgroundColor: error.ink, color: surface },
+            tabBarAccessibilityLabel: `Tasks, ${overdue} overdue`,
+          }),
+        }}
+      />
       <Tabs.Screen name="settings" options={tab("Settings", "settings")} />
     </Tabs>
   );

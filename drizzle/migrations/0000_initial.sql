@@ -96,6 +96,13 @@ CREATE INDEX `notes_by_call` ON `notes` (`callId`);--> statement-breakpoint
 CREATE INDEX `notes_by_number` ON `notes` (`numberKey`,`createdAt`);--> statement-breakpoint
 CREATE INDEX `notes_by_contact` ON `notes` (`contactId`,`createdAt`);--> statement-breakpoint
 CREATE INDEX `notes_by_time` ON `notes` (`createdAt`);--> statement-breakpoint
+CREATE TABLE `reminders` (
+	`taskId` text PRIMARY KEY NOT NULL,
+	`dueAt` integer NOT NULL,
+	`stage` text NOT NULL,
+	`alertAt` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `summaries` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,

@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // e66d875913072cd6
+  // 5aa4b207c906668f

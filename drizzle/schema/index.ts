@@ -3,6 +3,7 @@ export * from "./contacts";
 export * from "./deletions";
 export * from "./labels";
 export * from "./notes";
+export * from "./reminders";
 export * from "./summaries";
 export * from "./tasks";
 export * from "./templates";

@@ -1,6 +1,6 @@
 import { and, count, eq, getTableColumns, inArray, lte } from "drizzle-orm";
 
-import { contacts, tasks, type Task } from "@/drizzle/schema";
+import { contacts, notes, tasks, type Task } from "@/drizzle/schema";
 import { isAbout, presentIdentity, type Party } from "@/lib/contacts/party";
 import type { Queries } from "@/lib/database/types";
 
@@ -31,4 +31,11 @@ export function openCallbacksTo(db: Queries, party: Pick<Party, "contactId" | "n
 export async function countOverdueCallbacks(db: Queries, now: Date): Promise<number> {
   const overdue = and(unfinished(), eq(tasks.type, "callback"), lte(tasks.dueAt, now));
   return (await db.select({ total: count() }).from(tasks).where(overdue).get())?.total ?? 0;
+}
+
+/** The text of the note that a task came from, or of its call's note. */
+export async function readNoteBehind(db: Queries, { noteId, callId }: Pick<Task, "noteId" | "callId">) {
+  const source = noteId ? eq(notes.id, noteId) : callId && eq(notes.callId, callId);
+  if (!source) return null;
+  return (await db.select({ text: notes.text }).from(notes).where(source).get())?.text.trim() || null;
 }

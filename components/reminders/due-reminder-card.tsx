@@ -1,0 +1,99 @@
+import { useState } from "react";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Chip, ChipWrap } from "@/components/ui/chip";
+import { IconTile } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { useAction } from "@/hooks/use-action";
+import { usePlaceCall } from "@/hooks/use-place-call";
+import { useNoteBehind } from "@/hooks/use-reminders";
+import { useTask } from "@/hooks/use-tasks";
+import { useFormats, useNow } from "@/hooks/use-time";
+import type { NamedTask } from "@/lib/tasks/queries";
+import { SNOOZE_MINUTES, type SnoozeMinutes } from "@/lib/tasks/types";
+import { reminderEngine } from "@/runtime/reminders";
+import { taskEngine } from "@/runtime/tasks";
+import { showToast } from "@/runtime/toast";
+
+import { ScheduleSheet } from "./schedule-sheet";
+
+function Postpone({ task, dueAt }: { task: NamedTask; dueAt: Date }) {
+  const [picking, setPicking] = useState(false);
+  const snooze = useAction((minutes: SnoozeMinutes) => taskEngine.snooze(task.id, minutes, { dueAt }));
+  const move = useAction(async (at: Date) => {
+    await reminderEngine.schedule(task.id, at, task.priority);
+    setPicking(false);
+  });
+  return (
+    <ChipWrap>
+      {SNOOZE_MINUTES.map((minutes) => (
+        <Chip
+          key={minutes}
+          icon="snooze"
+          label={`${minutes} min`}
+          name={`Snooze ${minutes} min`}
+          onPress={() => snooze.run(minutes)}
+        />
+      ))}
+      <Chip icon="event" label="Another time" onPress={() => setPicking(true)} />
+      {picking && <ScheduleSheet initial={dueAt} onPick={move.run} onClose={() => setPicking(false)} />}
+    </ChipWrap>
+  );
+}
+
+function PromiseCard({ task, dueAt }: { task: NamedTask; dueAt: Date }) {
+  const now = useNow();
+  const formats = useFormats();
+  const placeCall = usePlaceCall();
+  const note = useNoteBehind(task).data ?? task.context;
+  const complete = useAction(async () => {
+    if (!(await taskEngine.complete(task.id))) return;
+    showToast({ message: "Marked as done", action: { label: "Undo", run: () => taskEngine.reopen(task.id) } });
+  });
+  const { number, simSlot } = task;
+  const isDue = dueAt <= now;
+  const lead = !isDue && task.status === "snoozed" ? "Snoozed until" : "Due";
+
+  return (
+    <Card className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <IconTile
+          name={isDue ? "notifications-active" : "snooze"}
+          tone={isDue ? "warning" : "primary"}
+          size={44}
+          round
+        />
+        <View className="flex-1">
+          <Text variant="heading">{task.title}</Text>
+          <Text role="status" variant="detail">{`${lead} ${formats.moment(dueAt, now)}`}</Text>
+        </View>
+      </View>
+      {note ? (
+        <Card nested>
+          <Text numberOfLines={6}>{note}</Text>
+        </Card>
+      ) : null}
+      <View className="flex-row gap-3">
+        {number && (
+          <Button
+            label="Call"
+            icon="call"
+            tone="success"
+            className="flex-1"
+            onPress={() => placeCall({ number, simSlot })}
+          />
+        )}
+        <Button label="Done" icon="check" look="tinted" className="flex-1" onPress={complete.run} />
+      </View>
+      <Postpone task={task} dueAt={dueAt} />
+    </Card>
+  );
+}
+
+/** What a reminder opens: the promise, its note and what to do about it. Nothing once the task is done or gone. */
+export function DueReminderCard({ taskId }: { taskId: string }) {
+  const task = useTask(taskId).data;
+  return task?.dueAt && task.status !== "done" ? <PromiseCard task={task} dueAt={task.dueAt} /> : null;
+}

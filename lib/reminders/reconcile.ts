@@ -1,0 +1,92 @@
+import type { EngineContext } from "@/lib/context";
+import type { SettingsStore } from "@/lib/settings/store";
+
+import { TEST_ID } from "./ids";
+import { isBlocked, planReminders } from "./plan";
+import { readDueTasks, readProgress, saveProgress } from "./progress";
+import type { Problem, ReminderPhone } from "./types";
+
+export interface Period {
+  from: Date;
+  to: Date;
+}
+
+export interface ReconcilerParts extends Pick<EngineContext, "db" | "now" | "region"> {
+  phone: ReminderPhone;
+  settings: Pick<SettingsStore, "get" | "loaded">;
+  inCall: () => boolean;
+}
+
+const within = (periods: Period[]) => (at: Date) => periods.some(({ from, to }) => at >= from && at <= to);
+
+/** The one step that brings Android into line with the task rows. It can be cut short anywhere and run again. */
+export function createReconciler({ db, now, region, phone, settings, inCall }: ReconcilerParts) {
+  /** What this run of the app has armed. Android's own list cannot be trusted, so a new run arms everything. */
+  const armed = new Map<string, string>();
+  const unheard: Period[] = [];
+  const endedCalls: Period[] = [];
+  let prepared = false;
+
+  async function run(): Promise<Problem[]> {
+    await settings.loaded;
+    if (!prepared) await phone.prepare();
+    prepared = true;
+
+    const [blind, calls] = [[...unheard], inCall() ? [] : [...endedCalls]];
+    const startedAt = now();
+    const [problems, lastRearm] = [await phone.problems(), await phone.lastRearm()];
+    // In this order, an alarm that rings between the two reads is in both, and never in neither.
+    const listed = new Set(await phone.listed());
+    const shown = new Set(await phone.shown());
+    const [due, before] = [await readDueTasks(db), await readProgress(db)];
+    const plan = planReminders({
+      now: startedAt,
+      tasks: due,
+      progress: before,
+      listed,
+      shown,
+      problems,
+      repeat: settings.get().repeatReminders,
+      inCall: inCall(),
+      region: region(),
+      mayBeLost: (at) => (at < lastRearm && lastRearm <= startedAt) || within(blind)(at),
+      fellInCall: within(calls),
+    });
+
+    const wanted = new Set([TEST_ID, ...plan.alarms.map(({ id }) => id)]);
+    const showing = new Set(plan.showNow.map(({ id }) => id));
+    for (const id of shown) if (!plan.keep.has(id)) await phone.dismiss(id);
+    for (const alert of plan.showNow) {
+      if (shown.has(alert.id)) await phone.dismiss(alert.id);
+      await phone.show(alert);
+    }
+    // After the showing: an overdue entry in the list is the only proof that its alarm never rang.
+    for (const id of listed) if (!wanted.has(id) || showing.has(id)) await phone.disarm(id);
+    for (const id of armed.keys()) if (!wanted.has(id) || !listed.has(id)) armed.delete(id);
+    for (const alert of plan.alarms) {
+      const content = JSON.stringify(alert);
+      if (armed.get(alert.id) !== content) await phone.arm(alert);
+      armed.set(alert.id, content);
+    }
+
+    // Android ignores an alarm whose time passed while this step ran.
+    const overtaken = plan.progress.filter(
+      (row) => row.stage !== "answered" && row.dueAt > startedAt && row.dueAt <= now(),
+    );
+    for (const row of overtaken) row.stage = "waiting";
+    await saveProgress(db, { due, before, after: plan.progress, now: startedAt });
+    await phone.mirror(plan.progress.filter(({ stage }) => stage !== "answered").map(({ dueAt }) => dueAt));
+    if (!inCall() && !isBlocked("high", problems)) await phone.clearRestartNotice();
+    unheard.splice(0, blind.length);
+    endedCalls.splice(0, calls.length);
+    return overtaken.length > 0 ? run() : problems;
+  }
+
+  return {
+    run,
+    /** Android may have dropped the alarms, or set them inexactly, so the next pass sets each again. */
+    distrustAlarms: () => armed.clear(),
+    noteUnheard: (period: Period) => void unheard.push(period),
+    noteEndedCall: (period: Period) => void endedCalls.push(period),
+  };
+}

@@ -1,0 +1,33 @@
+import { createReminderEngine } from "@/lib/reminders/engine";
+import { createReminderPhone } from "@/lib/reminders/notifications.device";
+
+import { placeCall } from "./calls";
+import { context } from "./context";
+import { requestScreen } from "./navigation";
+import { onForeground } from "./phone/foreground";
+import { alarms, notifications } from "./phone/notifications";
+import { telecom } from "./phone/telecom";
+import { settings } from "./settings";
+import { taskEngine } from "./tasks";
+import { showFailure } from "./toast";
+
+export const reminderEngine = createReminderEngine({
+  ...context,
+  settings,
+  phone: createReminderPhone(notifications, alarms),
+  tasks: taskEngine,
+  inCall: () => telecom.getSnapshot().calls.length > 0,
+  openScreen: (path) => requestScreen(path),
+  placeCall: (request) => placeCall(request),
+});
+
+export function startReminders(): void {
+  const refresh = () => reminderEngine.refresh().catch(showFailure);
+  reminderEngine.watch(showFailure);
+  onForeground(refresh);
+  settings.store.subscribe((now, before) => now.repeatReminders !== before.repeatReminders && refresh());
+  void refresh();
+}
+
+export const requestReminderAccess = () => reminderEngine.requestAccess();
+export const eraseReminders = () => reminderEngine.erase();
