@@ -9,6 +9,7 @@ import { eraseDrafts } from "./notes";
 import { secrets } from "./phone/secrets";
 import { telecom } from "./phone/telecom";
 import { queryClient } from "./query-client";
+import { eraseReminders } from "./reminders";
 import { settings } from "./settings";
 import { syncEngine } from "./sync";
 import { showToast } from "./toast";
@@ -31,6 +32,7 @@ export const { eraseAll, finish: finishErase } = createEraseEngine({
     telecom: () => telecom.erase(),
   },
   copies: {
+    reminders: () => eraseReminders(),
     clauses: () => forgetCachedClauses(),
     link: () => requestedScreen.setState({ path: null }),
     queries() {

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useState } from "react";
 
+import { ReminderWarning } from "@/components/reminders/reminder-warning";
 import { TaskCalendar } from "@/components/tasks/task-calendar";
 import { TaskFilters } from "@/components/tasks/task-filters";
 import { TaskList } from "@/components/tasks/task-list";
@@ -23,6 +24,7 @@ export default function TasksTab() {
   );
   return (
     <TabScreen title="Tasks" actions={actions}>
+      <ReminderWarning className="mx-4 mt-3" />
       <TaskFilters filter={filter} onChange={setFilter} />
       {calendar ? (
         <TaskCalendar filter={filter} />

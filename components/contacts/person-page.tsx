@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import { DueReminderCard } from "@/components/reminders/due-reminder-card";
 import { IconButton } from "@/components/ui/button";
 import { goBack, Page } from "@/components/ui/screen";
 import { EmptyState, Loaded } from "@/components/ui/states";
@@ -26,6 +27,7 @@ function FavouriteStar({ contact: { id, isFavourite } }: { contact: ShownContact
 function PersonDetails({ person, taskId }: { person: Person; taskId?: string }) {
   const header = (
     <>
+      {taskId && <DueReminderCard taskId={taskId} className="mx-4 mt-4" />}
       <PersonHeader {...person} />
     </>
   );

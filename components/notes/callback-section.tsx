@@ -2,6 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { QuickTimeChips } from "@/components/reminders/quick-time-chips";
+import { ReminderWarning } from "@/components/reminders/reminder-warning";
 import { ScheduleSheet } from "@/components/reminders/schedule-sheet";
 import { TimeChoice } from "@/components/reminders/time-choice";
 import { Banner } from "@/components/ui/banner";
@@ -96,6 +97,7 @@ export function CallbackSection({
           action={last ? { label: "Undo", onPress: undo.run } : undefined}
         />
       )}
+      {dueAt && <ReminderWarning />}
       {earlier && (
         <EarlierCallback
           key={earlier.id}

@@ -2,6 +2,7 @@ import type { IconName } from "@/components/ui/icon";
 import type { Tone } from "@/constants/palette";
 import { contactEngine } from "@/runtime/contacts";
 import { requestPhoneAccess } from "@/runtime/phone-access";
+import { requestReminderAccess } from "@/runtime/reminders";
 
 export interface Step {
   icon: IconName;
@@ -52,7 +53,7 @@ export const STEPS: [Step, ...Step[]] = [
       { icon: "notifications", title: "Notifications", detail: "For incoming calls and callback reminders." },
       { icon: "alarm", title: "Alarms and reminders", detail: "Without it a reminder can be an hour late." },
     ],
-    requests: [() => contactEngine.requestAccess()],
+    requests: [() => contactEngine.requestAccess(), requestReminderAccess],
   },
   {
     icon: "sticky-note-2",

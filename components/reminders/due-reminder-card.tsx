@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Chip, ChipWrap } from "@/components/ui/chip";
+import { cn } from "@/components/ui/cn";
 import { IconTile } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useAction } from "@/hooks/use-action";
@@ -43,7 +44,7 @@ function Postpone({ task, dueAt }: { task: NamedTask; dueAt: Date }) {
   );
 }
 
-function PromiseCard({ task, dueAt }: { task: NamedTask; dueAt: Date }) {
+function PromiseCard({ task, dueAt, className }: { task: NamedTask; dueAt: Date; className?: string }) {
   const now = useNow();
   const formats = useFormats();
   const placeCall = usePlaceCall();
@@ -57,7 +58,7 @@ function PromiseCard({ task, dueAt }: { task: NamedTask; dueAt: Date }) {
   const lead = !isDue && task.status === "snoozed" ? "Snoozed until" : "Due";
 
   return (
-    <Card className="gap-3">
+    <Card className={cn("gap-3", className)}>
       <View className="flex-row items-center gap-3">
         <IconTile
           name={isDue ? "notifications-active" : "snooze"}
@@ -93,7 +94,9 @@ function PromiseCard({ task, dueAt }: { task: NamedTask; dueAt: Date }) {
 }
 
 /** What a reminder opens: the promise, its note and what to do about it. Nothing once the task is done or gone. */
-export function DueReminderCard({ taskId }: { taskId: string }) {
+export function DueReminderCard({ taskId, className }: { taskId: string; className?: string }) {
   const task = useTask(taskId).data;
-  return task?.dueAt && task.status !== "done" ? <PromiseCard task={task} dueAt={task.dueAt} /> : null;
+  return task?.dueAt && task.status !== "done" ? (
+    <PromiseCard task={task} dueAt={task.dueAt} className={className} />
+  ) : null;
 }

@@ -5,6 +5,7 @@ import { Pressable, View } from "react-native";
 
 import { ContactPicker } from "@/components/contacts/contact-picker";
 import { QuickTimeChips } from "@/components/reminders/quick-time-chips";
+import { ReminderWarning } from "@/components/reminders/reminder-warning";
 import { Button, IconButton } from "@/components/ui/button";
 import { cn } from "@/components/ui/cn";
 import { Field, FIELD_BOX, FieldError, TextField } from "@/components/ui/field";
@@ -124,6 +125,7 @@ export function DueField({ form }: FieldProps) {
     <View className="gap-2">
       <MomentFields value={field.value} onChange={change} error={fieldState.error?.message} />
       <QuickTimeChips selected={field.value} onPick={change} />
+      <ReminderWarning />
       <Button look="plain" icon="alarm-off" label="No due time" onPress={() => change(null)} />
     </View>
   );
