@@ -16,9 +16,10 @@ const columnsOf = (table: CopiedTable) => eachColumn(table, (column) => column);
 /** Lets taps and frames through. A timer would not do: Android pauses those while the app is in the background. */
 export const giveWay = (db: Queries) => db.run(sql`select 1`);
 
+/** Plain `rowid` would name the markers' own column, since SQL ignores case. */
 async function selectRows(db: Queries, table: CopiedTable, condition: SQL) {
   const found = await db.values<Row[string][]>(
-    sql`select ${columnsOf(table)}, rowid from ${nameOf(table)} ${condition}`,
+    sql`select ${columnsOf(table)}, _rowid_ from ${nameOf(table)} ${condition}`,
   );
   const rows = found.map((values) => table.portable(toRow(table.columns, values)));
   return { rows, lastRowId: found.at(-1)?.at(-1) };
@@ -27,7 +28,7 @@ async function selectRows(db: Queries, table: CopiedTable, condition: SQL) {
 /** Reads a whole table in batches, holding the database for one batch at a time. */
 export async function forEachBatch(db: Queries, table: CopiedTable, visit: (rows: Row[]) => unknown): Promise<void> {
   for (let after: Row[string] | undefined = 0; after !== undefined;) {
-    const batch = await selectRows(db, table, sql`where rowid > ${after} order by rowid limit ${ROWS_PER_READ}`);
+    const batch = await selectRows(db, table, sql`where _rowid_ > ${after} order by _rowid_ limit ${ROWS_PER_READ}`);
     await visit(batch.rows);
     after = batch.lastRowId;
   }

@@ -36,7 +36,10 @@ function anyRows(table) {
     json: fc.array(words, { maxLength: 3 }),
   };
   const columns = Object.values(getTableColumns(table)).filter(({ name }) => !LOCAL_COLUMNS.includes(name));
-  const fields = columns.map(({ name, dataType, notNull }) => [name, notNull ? kinds[dataType] : fc.option(kinds[dataType])]);
+  const fields = columns.map(({ name, dataType, notNull }) => [
+    name,
+    notNull ? kinds[dataType] : fc.option(kinds[dataType]),
+  ]);
   return fc.array(fc.record(Object.fromEntries(fields), { noNullPrototype: true }), { maxLength: 5 });
 }
 
@@ -84,17 +87,19 @@ test("a recovery code is read however it is typed", () => {
 
 const withBody = (tables) => (_, key) => sealEnvelope(cipher, key, packBody({ createdAt: 1, tables }, []));
 
-test.each([
-  ["not the recovery code", (file) => file, "0".repeat(32)],
-  ["not a Call Manager backup", () => new TextEncoder().encode("a shopping list")],
-  ["cut off", (file) => file.slice(0, -1)],
-  ["cut off", () => new Uint8Array()],
-  ["damaged", (file) => file.with(90, file[90] ^ 1)],
-  ["damaged", withBody([{ name: "notes", columns: ["id"], rows: 1, pages: 1 }])],
-  ["newer version", (file) => file.with(7, 2)],
-  ["newer version", withBody([{ name: "notes", columns: ["mood"], rows: 0, pages: 0 }])],
-  ["limit of 64 MB", () => new Uint8Array(MAX_BACKUP_BYTES + 1)],
-].map(([message, spoil, typed]) => ({ message, spoil, typed })))("a bad restore says $message, and changes nothing", async ({ message, spoil, typed }) => {
+test.each(
+  [
+    ["not the recovery code", (file) => file, "0".repeat(32)],
+    ["not a Call Manager backup", () => new TextEncoder().encode("a shopping list")],
+    ["cut off", (file) => file.slice(0, -1)],
+    ["cut off", () => new Uint8Array()],
+    ["damaged", (file) => file.with(90, file[90] ^ 1)],
+    ["damaged", withBody([{ name: "notes", columns: ["id"], rows: 1, pages: 1 }])],
+    ["newer version", (file) => file.with(7, 2)],
+    ["newer version", withBody([{ name: "notes", columns: ["mood"], rows: 0, pages: 0 }])],
+    ["limit of 64 MB", () => new Uint8Array(MAX_BACKUP_BYTES + 1)],
+  ].map(([message, spoil, typed]) => ({ message, spoil, typed })),
+)("a bad restore says $message, and changes nothing", async ({ message, spoil, typed }) => {
   const phone = await syncingPhone();
   const { file, code } = await saved(phone);
   await phone.write("a", "mine", 1);

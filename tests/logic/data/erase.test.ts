@@ -30,7 +30,8 @@ async function usedPhone() {
       copies: {},
       ...changes,
     });
-  const filesWithPhrase = () => readdirSync(folder).filter((name) => readFileSync(`${folder}/${name}`).includes(PHRASE));
+  const filesWithPhrase = () =>
+    readdirSync(folder).filter((name) => readFileSync(`${folder}/${name}`).includes(PHRASE));
 
   async function expectErased() {
     for (const table of ALL_TABLES) expect(await phone.db.select().from(table)).toEqual([]);

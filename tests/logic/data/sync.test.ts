@@ -20,10 +20,15 @@ async function pairedPhones() {
 
 test("two phones' own notes, summaries and choices for one call all merge, with no words lost", async () => {
   const { one, two, settle } = await pairedPhones();
-  for (const [at, phone] of [[10, one], [20, two]]) {
+  for (const [at, phone] of [
+    [10, one],
+    [20, two],
+  ]) {
     const stamps = { createdAt: new Date(at), updatedAt: new Date(at) };
     await phone.write("call", `words of ${at}`, at, { callId: "call", ...stamps });
-    await phone.db.insert(summaries).values({ id: `s${at}`, callId: "call", status: "done", noteRevision: 1, ...stamps });
+    await phone.db
+      .insert(summaries)
+      .values({ id: `s${at}`, callId: "call", status: "done", noteRevision: 1, ...stamps });
     await phone.db.insert(contactChoices).values({ id: "speed-dial-2", speedDialSlot: 2, number: `${at}`, ...stamps });
   }
   await settle();
@@ -38,22 +43,28 @@ test("an edit or a deletion made during the upload stands", async () => {
   const { drive, one, two } = await pairedPhones();
   for (const id of ["a", "b"]) await one.write(id, "theirs", 10);
   await one.engine.sync();
-  two.drive = { ...drive, upload: (bytes) => Promise.all([two.write("a", "mine", 20), two.remove("b", 20), drive.upload(bytes)]) };
+  two.drive = {
+    ...drive,
+    upload: (bytes) => Promise.all([two.write("a", "mine", 20), two.remove("b", 20), drive.upload(bytes)]),
+  };
   await two.engine.sync();
   expect(await two.texts()).toEqual(["mine"]);
 });
 
-test.each(["unreachable", "refusing"])("a drive that turns %s after the download changes nothing here", async (mode) => {
-  const { drive, one, two } = await pairedPhones();
-  await one.write("a", "theirs", 10);
-  await one.engine.sync();
-  const before = two.settings.get();
-  two.drive = { ...drive, upload: (bytes) => Object.assign(drive, { mode }).upload(bytes) };
-  await two.handset.advance(HOUR);
-  await expect(two.engine.sync()).rejects.toThrow(/try again/i);
-  expect(await two.texts()).toEqual([]);
-  expect(two.settings.get()).toEqual(before);
-});
+test.each(["unreachable", "refusing"])(
+  "a drive that turns %s after the download changes nothing here",
+  async (mode) => {
+    const { drive, one, two } = await pairedPhones();
+    await one.write("a", "theirs", 10);
+    await one.engine.sync();
+    const before = two.settings.get();
+    two.drive = { ...drive, upload: (bytes) => Object.assign(drive, { mode }).upload(bytes) };
+    await two.handset.advance(HOUR);
+    await expect(two.engine.sync()).rejects.toThrow(/try again/i);
+    expect(await two.texts()).toEqual([]);
+    expect(two.settings.get()).toEqual(before);
+  },
+);
 
 test("a copy that cannot be decrypted is never overwritten, only set aside when asked", async () => {
   const { drive } = await pairedPhones();
