@@ -2,6 +2,7 @@ import { useState, type ReactElement } from "react";
 
 import { NoteRow } from "@/components/notes/note-row";
 import { CallRow } from "@/components/recents/call-row";
+import { TaskRow } from "@/components/tasks/task-row";
 import { Button } from "@/components/ui/button";
 import { section, SectionedList, type SectionRow } from "@/components/ui/sectioned-list";
 import { Loaded } from "@/components/ui/states";
@@ -48,6 +49,7 @@ export function PersonHistory({ party, numberKeys, header }: PersonHistoryProps)
   const calls = useRecents({ contactId: party.contactId, numberKeys });
 
   const rows = [
+    ...taskSection.rowsOf(tasks.data, (task) => <TaskRow task={task} />),
     ...noteSection.rowsOf(notes.data, (note) => <NoteRow note={note} />),
     ...section("Calls", calls.data ?? [], (call) => <CallRow call={call} day={day(call.startedAt, now)} anonymous />),
   ];

@@ -1,5 +1,6 @@
 import { ContactRow } from "@/components/contacts/contact-row";
 import { CallRow } from "@/components/recents/call-row";
+import { TaskRow } from "@/components/tasks/task-row";
 import { section, SectionedList } from "@/components/ui/sectioned-list";
 import { EmptyState } from "@/components/ui/states";
 import { useFormats, useNow } from "@/hooks/use-time";
@@ -14,6 +15,8 @@ export function ResultList({ results }: { results: SearchResults }) {
   const rows = [
     ...section("Contacts", contacts, (contact) => <ContactRow contact={contact} fragments={terms.fragments} />),
     ...section("Calls", calls, (call) => <CallRow call={call} day={day(call.startedAt, now)} />),
+    ...section("Tasks", tasks, (task) => <TaskRow task={task} />),
+    ...section("Reminders", reminders, (task) => <TaskRow task={task} />),
     ...section("Summaries/Notes", writings, (writing) => (
       <WritingRow writing={writing} terms={terms} day={day(writing.createdAt, now)} />
     )),

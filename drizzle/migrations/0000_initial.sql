@@ -118,6 +118,7 @@ CREATE TABLE `summaries` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `summaries_callId_unique` ON `summaries` (`callId`);--> statement-breakpoint
 CREATE INDEX `summaries_by_status` ON `summaries` (`status`);--> statement-breakpoint
+CREATE INDEX `summaries_by_time` ON `summaries` (`createdAt`);--> statement-breakpoint
 CREATE TABLE `tasks` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,
@@ -142,6 +143,7 @@ CREATE TABLE `tasks` (
 );
 --> statement-breakpoint
 CREATE INDEX `tasks_by_status` ON `tasks` (`status`,`dueAt`);--> statement-breakpoint
+CREATE INDEX `tasks_by_time` ON `tasks` (`createdAt`);--> statement-breakpoint
 CREATE INDEX `tasks_by_number` ON `tasks` (`numberKey`);--> statement-breakpoint
 CREATE INDEX `tasks_by_contact` ON `tasks` (`contactId`);--> statement-breakpoint
 CREATE INDEX `tasks_by_call` ON `tasks` (`callId`);--> statement-breakpoint

@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // 5aa4b207c906668f
+  // 49e3037d26d5cf42

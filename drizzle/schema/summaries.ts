@@ -21,7 +21,7 @@ export const summaries = sqliteTable(
     createdAt: instant().notNull(),
     searchText: searchText(),
   },
-  (table) => [index("summaries_by_status").on(table.status)],
+  (table) => [index("summaries_by_status").on(table.status), index("summaries_by_time").on(table.createdAt)],
 );
 
 export type Summary = typeof summaries.$inferSelect;

@@ -28,11 +28,15 @@ async function relinkTable(tx: Queries, table: LinkedTable, change: MirrorChange
   const touched =
     change && or(inArray(table.contactId, change.contactIds), inArray(table.numberKey, change.numberKeys));
   const unlinked = sql`not exists (select 1 from ${contacts} as linked where linked.id = ${table}.contactId)`;
+  const owners = ownersOf(table);
+  // Of two people who share a number, the row is about the one whose name it has.
+  const namedOwners = sql`${owners} and owner.name = ${table}.name`;
   // A call follows its number to a new owner. What the user wrote about someone stays with them.
-  const passedOn = sql`exists (${ownersOf(table)}) and ${table.contactId} not in (${ownersOf(table)})`;
+  const rightful = table === calls ? owners : namedOwners;
+  const misplaced = sql`exists (${rightful}) and ${table.contactId} not in (${rightful})`;
 
-  const owner = sql`(${ownersOf(table)} order by owner.sortKey limit 1)`;
-  await link(owner, touched, table === calls ? or(unlinked, passedOn) : unlinked);
+  const owner = sql`coalesce((${namedOwners}), (${owners} order by owner.sortKey limit 1))`;
+  await link(owner, touched, or(unlinked, misplaced));
   if (table !== calls)
     await link(sql`(${namesakeOf(table)})`, isNull(table.numberKey), isNotNull(table.name), unlinked);
 }

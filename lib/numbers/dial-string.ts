@@ -10,8 +10,8 @@ const EXTENSION = /^[ ,;(-]*(?:extension|extn?|x|p|w|#)[ .:=#]*(\d+#?)/i;
 const PAUSED_DIGITS = /^ ?[,;][ ,;]*[\d*#][\d*#,; -]*(?![\d*#,; :-]*[a-z])/i;
 const JOINED_LETTERS = /^[.-]?[a-z][a-z\d]*(?:[.-][a-z\d]+)*/i;
 const SPACED_CAPITALS = /^\)?(?:[ .-][A-Z][A-Z\d]*\b)+/;
-/** "3pm" or "10:30" straight after a number. */
-const TRAILING_TIME = / \d{1,2}(?::\d\d|(?:\.\d\d)? ?[ap]m\b)/gi;
+/** "3pm", "10:30" or "(24 hours)" straight after a number. */
+const TRAILING_TIME = / \d{1,2}(?::\d\d|(?:\.\d\d)? ?[ap]m\b)| \(\d{1,2}(?: ?[a-z]|\/\d\))/gi;
 const NORTH_AMERICAN_LENGTH = 11;
 
 const keypadMarks = (text: string) => text.replace(/[^\d+*#,;]/g, "");

@@ -1,0 +1,87 @@
+import { expect, MARA, test } from "./phone";
+
+const CROWD = [..."ABCDEFGHKLMNPRSTVWY"].flatMap((letter, row) =>
+  ["ker", "lby", "nson", "rton"].map((ending, seat) => ({
+    givenName: "Sam",
+    familyName: `${letter}a${ending}`,
+    phones: [`415 555 ${1000 + row * 10 + seat}`],
+  })),
+);
+
+const row = (page, name) => page.getByRole("button", { name: new RegExp(`^${name}`) });
+
+test("check 9: tapping Q on the index bar jumps to Mara Quill", async ({ page, phone }) => {
+  await phone.start({ contacts: [...CROWD, MARA] });
+  await phone.tab("Contacts").click();
+  await expect(phone.text("Sam Aaker")).toBeInViewport();
+  await expect(phone.text("Mara Quill")).not.toBeInViewport();
+  await phone.button("Q").click();
+  await expect(phone.text("Mara Quill")).toBeInViewport();
+
+  await phone.button("I").click();
+  await expect(phone.text("Sam Kaker")).toBeInViewport();
+
+  await phone.button("B").hover();
+  await page.mouse.down();
+  const { x, y, width, height } = await phone.button("T").boundingBox();
+  await page.mouse.move(x + width / 2, y + height / 2, { steps: 10 });
+  await page.mouse.up();
+  await page.waitForTimeout(300);
+  await expect(phone.text("Sam Taker")).toBeInViewport();
+});
+
+test("check 10: searching INVOICE finds the note under Summaries/Notes", async ({ page, phone }) => {
+  await phone.start({ contacts: [MARA] });
+  await phone.takeCall();
+  await phone.note.fill("She has paid the invoice");
+  await phone.button("Save").click();
+  await phone.button("Search").click();
+  await page.getByRole("textbox", { name: "Search" }).fill("INVOICE");
+  await expect(page.getByRole("heading", { name: "Summaries/Notes" })).toBeVisible();
+  await phone.text("She has paid the invoice").click();
+  await expect(page).toHaveURL(/\/calls\//);
+});
+
+test("a favourite and a speed-dial key survive a restart, and one tap calls", async ({ page, phone }) => {
+  await phone.start({ contacts: [MARA] });
+  await phone.tab("Contacts").click();
+  await page.getByRole("textbox", { name: "Search contacts" }).fill("555-0143");
+  await row(page, "Mara Quill").click();
+  await phone.button("Add to favourites").click();
+  await row(page, "Speed dial").click();
+  await row(page, "Key 4").click();
+  await expect(phone.text("Hold 4 on the keypad")).toBeVisible();
+
+  await page.reload();
+  await expect(phone.text("Hold 4 on the keypad")).toBeVisible();
+  await page.goto("/contacts");
+  await phone.button("Call Mara Quill").click();
+  await expect(phone.button("End call")).toBeVisible();
+});
+
+test("a stranger's call and note link up once the number is saved", async ({ page, phone }) => {
+  await phone.start();
+  await phone.takeCall({ number: "+12025550199", simSlot: 1 });
+  await phone.note.fill("Leaking tap");
+  await phone.button("Save").click();
+  await phone.tab("Recents").click();
+  await expect(row(page, "\\(202\\) 555-0199")).toContainText(/Incoming · SIM 2.*Leaking tap/);
+
+  await page.goto("/contacts/number?number=%2B12025550199");
+  await row(page, "Add to contacts").click();
+  await expect(page.getByRole("heading", { name: "New Contact" })).toBeVisible();
+  await page.goto("/recents");
+  await expect(row(page, "New Contact")).toContainText("Leaking tap");
+});
+
+test("without the permission there are numbers only, and a way to grant it", async ({ page, phone }) => {
+  await phone.start({ contacts: [MARA] });
+  await phone.takeCall();
+  await phone.button("Save").click();
+  await phone.simulator.setPermission("contacts", false);
+  await phone.tab("Recents").click();
+  await expect(row(page, "\\(202\\) 555-0143")).toBeVisible();
+  await phone.tab("Contacts").click();
+  await phone.button("Allow contacts").click();
+  await expect(row(page, "Mara Quill")).toBeVisible();
+});
