@@ -38,9 +38,9 @@ const config: ExpoConfig = {
     ["expo-audio", { enableBackgroundPlayback: false, enableBackgroundRecording: false }],
     "expo-contacts",
     ["expo-notifications", { icon: "./assets/icon-notification.png", color: "#0057FF" }],
-    "expo-speech-recognition",
     ["expo-build-properties", { android: { minSdkVersion: 30 } }],
     "./plugins/with-nothing-leaving",
+    "./plugins/with-loopback-http",
     ["expo-font", { android: { fonts: [{ fontFamily: "Inter", fontDefinitions: interFiles }] } }],
     [
       "expo-splash-screen",
@@ -48,6 +48,7 @@ const config: ExpoConfig = {
     ],
   ],
   extra: {
+    summary: { endpoint: process.env.SUMMARY_ENDPOINT, model: process.env.SUMMARY_MODEL },
     drive: {
       folderUrl: process.env.DRIVE_FOLDER_URL,
       authorizationEndpoint: process.env.DRIVE_AUTHORIZATION_ENDPOINT,

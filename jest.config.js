@@ -1,4 +1,3 @@
-const { transformIgnorePatterns } = require("jest-expo/android/jest-preset");
 
 /** Renders the screens as Android does, which the browser cannot show. The logic's tests are Vitest's. */
 module.exports = {
@@ -8,5 +7,5 @@ module.exports = {
   testTimeout: 240_000,
   setupFiles: ["<rootDir>/tests/android/setup.ts"],
   moduleNameMapper: { "\\.css$": "<rootDir>/tests/android/empty.ts", "^@/(.*)$": "<rootDir>/$1" },
-  transformIgnorePatterns,
+
 };

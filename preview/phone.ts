@@ -1,3 +1,5 @@
+import type { SummaryMode } from "@/lib/summary/summary.local";
+
 import { createLocalDictation } from "@/lib/dictation/dictation.local";
 
 import { createSimulatedAddressBook } from "./address-book";
@@ -22,3 +24,4 @@ export const localDictation = createLocalDictation({
   request: () => handset.permissions.request("microphone"),
 });
 export const simulatedDrive = createSimulatedDrive(handset);
+export const summaryService = handset.keep<{ mode: SummaryMode }>("summary-service", { mode: "working" });

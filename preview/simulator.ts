@@ -1,3 +1,5 @@
+import type { SummaryMode } from "@/lib/summary/summary.local";
+
 import type { PermissionName } from "./permissions";
 import {
   handset,
@@ -6,6 +8,7 @@ import {
   simulatedDrive,
   simulatedReminders,
   simulatedTelecom,
+  summaryService,
 } from "./phone";
 
 /** What the control panel and the browser tests drive, as `window.simulator`. */
@@ -23,6 +26,10 @@ export const simulator = {
     await handset.openApp();
   },
   setOnline: (online: boolean) => handset.store.setState({ online }),
+  async setSummaryService(mode: SummaryMode) {
+    summaryService.setState({ mode });
+    await handset.resume();
+  },
   setLocked: handset.setLocked,
   async setSimCount(simCount: number) {
     handset.store.setState({ simCount });

@@ -4,10 +4,19 @@ import { watchNotes } from "./note-engine";
 import { startDailySync } from "./daily-sync";
 import { finishErase } from "./erase";
 import { startReminders } from "./reminders";
+import { startSummaries } from "./summary";
 import { showFailure } from "./toast";
 
 /** Each feature's start-up work, in order. One that fails does not hold up the rest. */
-const STEPS: (() => unknown)[] = [finishErase, startReminders, startContacts, watchCalls, watchNotes, startDailySync];
+const STEPS: (() => unknown)[] = [
+  finishErase,
+  startReminders,
+  startContacts,
+  watchCalls,
+  watchNotes,
+  startDailySync,
+  startSummaries,
+];
 
 let started = false;
 

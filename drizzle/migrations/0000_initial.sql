@@ -111,6 +111,10 @@ CREATE TABLE `summaries` (
 	`summary` text DEFAULT '' NOT NULL,
 	`takeaways` text DEFAULT '[]' NOT NULL,
 	`actionItems` text DEFAULT '[]' NOT NULL,
+	`model` text,
+	`cause` text,
+	`attempts` integer DEFAULT 0 NOT NULL,
+	`retryAt` integer,
 	`noteRevision` integer NOT NULL,
 	`createdAt` integer NOT NULL,
 	`searchText` text DEFAULT '' NOT NULL

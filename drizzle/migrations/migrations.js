@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // 49e3037d26d5cf42
+  // 44d5d409085ed3ec

@@ -17,6 +17,12 @@ export const summaries = sqliteTable(
     summary: text().notNull().default(""),
     takeaways: list<string>(),
     actionItems: list<SupportedItem>(),
+    /** The model that wrote it. Null when it was written on this phone. */
+    model: text(),
+    /** Why it failed, or why it is still pending, in words for the user. */
+    cause: text(),
+    attempts: integer().notNull().default(0),
+    retryAt: instant(),
     noteRevision: integer().notNull(),
     createdAt: instant().notNull(),
     searchText: searchText(),

@@ -31,6 +31,10 @@ export const settingsSchema = z.object({
 
   autoSummary: toggle(true),
   aiConsent: toggle(false),
+  /** The server that consent was given for. Null stands for this phone. */
+  consentedOrigin: z.catch(z.nullable(z.string()), null),
+  /** The user's own server, in place of the configured one. */
+  summaryServer: z.catch(z.nullable(z.object({ endpoint: z.string(), model: z.string() })), null),
 
   syncEnabled: toggle(false),
   lastSyncAt: epochMs,

@@ -1,0 +1,65 @@
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
+import { Controller, useForm } from "react-hook-form";
+import * as z from "zod/mini";
+
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { TextField } from "@/components/ui/field";
+import { useAction } from "@/hooks/use-action";
+import { useSetting } from "@/hooks/use-settings";
+import { useSummaryServer } from "@/hooks/use-summary";
+import { cleanKey, storeKey } from "@/lib/summary/api-key";
+import { serverRules } from "@/lib/summary/server";
+import { secrets } from "@/runtime/phone/secrets";
+import { settings } from "@/runtime/settings";
+import { showToast } from "@/runtime/toast";
+
+const keyRule = z.string().check(z.overwrite(cleanKey), z.regex(/^[!-~]*$/, "A key has only plain letters, digits and signs."));
+const formRules = z.extend(serverRules, { key: keyRule });
+
+const FIELDS = [
+  { name: "endpoint", label: "Endpoint", placeholder: "https://ai.example.com/v1", inputMode: "url" },
+  { name: "model", label: "Model", placeholder: "llama3.2" },
+  { name: "key", label: "API key", secureTextEntry: true, hint: "Optional, and kept in secure storage. Leave it empty to keep a saved key." },
+] as const;
+
+export function ServerForm() {
+  const server = useSummaryServer();
+  const isOwn = useSetting("summaryServer") !== null;
+  const { control, handleSubmit, reset } = useForm({
+    resolver: standardSchemaResolver(formRules),
+    defaultValues: { endpoint: server?.endpoint ?? "", model: server?.model ?? "", key: "" },
+  });
+
+  const save = useAction(() =>
+    handleSubmit(async ({ key, ...summaryServer }) => {
+      if (key) await storeKey(secrets, summaryServer, key);
+      await settings.update({ summaryServer });
+      reset({ ...summaryServer, key: "" });
+      showToast({ message: "The server was saved." });
+    })(),
+  );
+
+  const forget = useAction(async () => {
+    await secrets.remove("summaryApiKey");
+    await settings.update({ summaryServer: null });
+    reset({ endpoint: "", model: "", key: "" });
+  });
+
+  return (
+    <Card className="gap-4">
+      {FIELDS.map(({ name, ...input }) => (
+        <Controller
+          key={name}
+          control={control}
+          name={name}
+          render={({ field, fieldState }) => (
+            <TextField {...input} autoCapitalize="none" autoCorrect={false} value={field.value} onChangeText={field.onChange} error={fieldState.error?.message} />
+          )}
+        />
+      ))}
+      <Button label="Save" onPress={save.run} />
+      {isOwn && <Button look="tinted" tone="error" label="Forget this server and its key" onPress={forget.run} />}
+    </Card>
+  );
+}

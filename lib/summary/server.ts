@@ -1,0 +1,38 @@
+import * as z from "zod/mini";
+
+import { isPrivateChannel } from "@/lib/private-channel";
+import type { Settings } from "@/lib/settings/types";
+
+import type { SummaryServer } from "./types";
+
+const withoutInvisibles = (typed: string) => typed.replace(/[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, "").trim();
+
+/** People paste a bare host, a base address or the whole path. Each gives the whole path. */
+function completeEndpoint(typed: string): string {
+  const address = withoutInvisibles(typed);
+  const onThisPhone = /^(?:localhost|127\.0\.0\.1|\[::1\])(?:[:/]|$)/i.test(address);
+  const withScheme = address.includes("://") ? address : `${onThisPhone ? "http" : "https"}://${address}`;
+  if (/\s/.test(withScheme) || !z.url().safeParse(withScheme).success) return "";
+  const url = new URL(withScheme);
+  const base = url.pathname.replace(/\/+$/, "").replace(/\/chat\/completions$/, "");
+  url.pathname = `${url.pathname.includes("/chat/completions") ? base : base || "/v1"}/chat/completions`;
+  return url.href;
+}
+
+/** The rules of a server, for the configuration and for the form's resolver. */
+export const serverRules = z.object({
+  endpoint: z.string().check(
+    z.overwrite(completeEndpoint),
+    z.refine((endpoint) => endpoint !== "", { error: "Enter an address, such as https://ai.example.com/v1.", abort: true }),
+    z.refine(isPrivateChannel, "Use an https:// address. Plain HTTP is only for this phone itself (localhost)."),
+    z.refine((endpoint) => !new URL(endpoint).username, "Take the name and password out of the address, and use the key."),
+  ),
+  model: z.string().check(z.overwrite(withoutInvisibles), z.minLength(1, "Enter the model's name, as the server knows it.")),
+});
+
+export const originOf = (server: SummaryServer | null) => server && new URL(server.endpoint).origin;
+
+/** Consent holds for one server only. A null server is this phone. */
+export function hasConsent({ aiConsent, consentedOrigin }: Settings, server: SummaryServer | null): boolean {
+  return aiConsent && consentedOrigin === originOf(server);
+}
