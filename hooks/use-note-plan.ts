@@ -4,14 +4,16 @@ import { useStore } from "zustand";
 
 import { tasks } from "@/drizzle/schema";
 import type { OpenDraft } from "@/lib/notes/drafts";
-import { writtenItems } from "@/lib/notes/items";
+import { noteContext, writtenItems } from "@/lib/notes/items";
 import { planNote } from "@/lib/notes/plan";
 import { tasksOfNote } from "@/lib/notes/queries";
+import { withModelItems } from "@/lib/summary/merge";
 import { db } from "@/runtime/context";
 import { noteEngine } from "@/runtime/note-engine";
 import { showFailure } from "@/runtime/toast";
 
 import { useRecords } from "./use-records";
+import { useSummary } from "./use-summary";
 import { useLocale, useNow } from "./use-time";
 
 const FOLLOW_PAUSE_MS = 500;
@@ -34,7 +36,8 @@ export function useNotePlan(draft: OpenDraft) {
     return () => clearTimeout(timer);
   }, [draft, text, templates]);
 
-  const shown = writtenItems(note, region, now);
+  const fromModel = useSummary(callId)?.actionItems ?? [];
+  const shown = withModelItems(writtenItems(note, region, now), fromModel, text, noteContext(note, region, now));
   return { note, shown, tasks: made.data ?? [], plan: planNote(note, shown, made.data ?? [], now) };
 }
 

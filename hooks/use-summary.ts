@@ -21,7 +21,12 @@ const TYPING_PAUSE_MS = 2500;
 export function useSummary(callId: string | null) {
   const query = useRecords(["summary", callId], [summaries, notes], async () => {
     const summary = callId ? await readSummary(db, callId) : null;
-    return summary && { ...summary, outdated: summary.noteRevision !== ((await noteOfCall(db, summary.callId))?.revision ?? 0) };
+    return (
+      summary && {
+        ...summary,
+        outdated: summary.noteRevision !== ((await noteOfCall(db, summary.callId))?.revision ?? 0),
+      }
+    );
   });
   return query.data ?? null;
 }
@@ -39,7 +44,10 @@ export function useAutomaticSummary(draft: OpenDraft, callId: string, justEnded:
     let timer: ReturnType<typeof setTimeout> | undefined;
     const settle = () => {
       if (draft.isDiscarded()) return;
-      draft.flush().then(() => summaryEngine.noteSettled(callId)).catch(showFailure);
+      draft
+        .flush()
+        .then(() => summaryEngine.noteSettled(callId))
+        .catch(showFailure);
     };
     const stop = draft.store.subscribe(({ draft: next }, { draft: before }) => {
       if (next.text === before.text && next.templates === before.templates) return;

@@ -22,6 +22,7 @@ function writeRules(mod) {
 
 module.exports = (config) =>
   withAndroidManifest(withDangerousMod(config, ["android", writeRules]), (mod) => {
-    AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults).$["android:networkSecurityConfig"] = `@xml/${NAME}`;
+    AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults).$["android:networkSecurityConfig"] =
+      `@xml/${NAME}`;
     return mod;
   });

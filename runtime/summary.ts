@@ -32,7 +32,8 @@ export const summaryEngine = createSummaryEngine({
   async serviceFor(server) {
     if (server) return createHttpsSummaryService(server, await keyFor(secrets, server));
     if (!configured?.endpoint) return createLocalSummaryService(summaryMode);
-    const fault = "This version of the app has a summary server with no HTTPS address or no model. Set one in Settings.";
+    const fault =
+      "This version of the app has a summary server with no HTTPS address or no model. Set one in Settings.";
     return { summarise: () => Promise.reject(new Refusal(fault)) };
   },
 });

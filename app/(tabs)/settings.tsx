@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { CallOptions } from "@/components/settings/call-options";
 import { EraseOption } from "@/components/settings/erase-option";
 import { VibrationOptions } from "@/components/settings/vibration-options";
+import { AutomaticSwitch, ConsentSwitch } from "@/components/summary/summary-switches";
 import { OptionGroup, OptionLink } from "@/components/ui/options";
 import { ScrollBody, TabScreen } from "@/components/ui/screen";
 import { useSetting } from "@/hooks/use-settings";
@@ -32,6 +33,8 @@ export default function SettingsTab() {
           />
         </OptionGroup>
         <OptionGroup title="Summaries">
+          <ConsentSwitch />
+          <AutomaticSwitch />
           <OptionLink
             icon="dns"
             tone="teal"

@@ -18,7 +18,8 @@ export default function SummariesPage() {
         <View className="gap-2">
           <SectionLabel className="px-1">Your own server</SectionLabel>
           <Text variant="hint" className="px-1">
-            Any chat-completions server will do, such as llama.cpp, Ollama or vLLM. With none, summaries are written on this phone.
+            Any chat-completions server will do, such as llama.cpp, Ollama or vLLM. With none, summaries are written on
+            this phone.
           </Text>
           <ServerForm />
         </View>

@@ -1,6 +1,7 @@
 import { useDeferredValue } from "react";
 import { View } from "react-native";
 
+import { SummaryCard } from "@/components/summary/summary-card";
 import { Card, SectionLabel } from "@/components/ui/card";
 import { ErrorGuard } from "@/components/ui/error-guard";
 import { useNotePlan } from "@/hooks/use-note-plan";
@@ -19,8 +20,9 @@ interface NoteEditorProps extends CallbackOptions {
 }
 
 /** Everything that a note has, for the post-call screen, a call's page and a note with no call. */
-export function NoteEditor({ draft, justEnded, ...options }: NoteEditorProps) {
+export function NoteEditor({ draft, justEnded = false, ...options }: NoteEditorProps) {
   const view = useNotePlan(draft);
+  const { callId } = view.note;
   // What lies below the fold waits for the second frame.
   const drawRest = useDeferredValue(true, false);
   const callback = <CallbackSection draft={draft} view={view} {...options} />;
@@ -37,11 +39,19 @@ export function NoteEditor({ draft, justEnded, ...options }: NoteEditorProps) {
       </View>
       {justEnded && callback}
       <NoteComposer draft={draft} />
-      {drawRest && <ErrorGuard>{items && <Card>{items}</Card>}</ErrorGuard>}
-      {!justEnded && callback}
       {drawRest && (
-        <NoteTasks title={view.note.callId ? "Tasks from this call" : "Tasks from this note"} tasks={listed} />
+        <ErrorGuard>
+          {callId ? (
+            <SummaryCard draft={draft} callId={callId} justEnded={justEnded}>
+              {items}
+            </SummaryCard>
+          ) : (
+            items && <Card>{items}</Card>
+          )}
+        </ErrorGuard>
       )}
+      {!justEnded && callback}
+      {drawRest && <NoteTasks title={callId ? "Tasks from this call" : "Tasks from this note"} tasks={listed} />}
     </>
   );
 }

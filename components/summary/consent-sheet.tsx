@@ -7,7 +7,13 @@ import { useAction } from "@/hooks/use-action";
 import { useSummaryServer } from "@/hooks/use-summary";
 import { summaryEngine } from "@/runtime/summary";
 
-const FIELDS = ["The contact's name", "The call's direction", "The call's duration", "The note's text", "The templates that you tapped"];
+const FIELDS = [
+  "The contact's name",
+  "The call's direction",
+  "The call's duration",
+  "The note's text",
+  "The templates that you tapped",
+];
 
 export function ConsentSheet({ onClose }: { onClose: () => void }) {
   const server = useSummaryServer();
@@ -27,7 +33,10 @@ export function ConsentSheet({ onClose }: { onClose: () => void }) {
           </View>
         ))}
       </View>
-      <Text variant="detail">The phone number is never sent, no audio is recorded, and older notes stay where they are. Another server will need your consent again.</Text>
+      <Text variant="detail">
+        The phone number is never sent, no audio is recorded, and older notes stay where they are. Another server will
+        need your consent again.
+      </Text>
     </ConfirmSheet>
   );
 }

@@ -14,13 +14,20 @@ import { secrets } from "@/runtime/phone/secrets";
 import { settings } from "@/runtime/settings";
 import { showToast } from "@/runtime/toast";
 
-const keyRule = z.string().check(z.overwrite(cleanKey), z.regex(/^[!-~]*$/, "A key has only plain letters, digits and signs."));
+const keyRule = z
+  .string()
+  .check(z.overwrite(cleanKey), z.regex(/^[!-~]*$/, "A key has only plain letters, digits and signs."));
 const formRules = z.extend(serverRules, { key: keyRule });
 
 const FIELDS = [
   { name: "endpoint", label: "Endpoint", placeholder: "https://ai.example.com/v1", inputMode: "url" },
   { name: "model", label: "Model", placeholder: "llama3.2" },
-  { name: "key", label: "API key", secureTextEntry: true, hint: "Optional, and kept in secure storage. Leave it empty to keep a saved key." },
+  {
+    name: "key",
+    label: "API key",
+    secureTextEntry: true,
+    hint: "Optional, and kept in secure storage. Leave it empty to keep a saved key.",
+  },
 ] as const;
 
 export function ServerForm() {
@@ -54,7 +61,14 @@ export function ServerForm() {
           control={control}
           name={name}
           render={({ field, fieldState }) => (
-            <TextField {...input} autoCapitalize="none" autoCorrect={false} value={field.value} onChangeText={field.onChange} error={fieldState.error?.message} />
+            <TextField
+              {...input}
+              autoCapitalize="none"
+              autoCorrect={false}
+              value={field.value}
+              onChangeText={field.onChange}
+              error={fieldState.error?.message}
+            />
           )}
         />
       ))}

@@ -33,7 +33,11 @@ function Written({ summary: { summary, takeaways, model } }: { summary: Summary 
         </Text>
       ))}
       <View className="flex-row">
-        <Tag tone="primary" icon={model ? "dns" : "smartphone"} label={model ? `Written by ${model}` : "Written on this phone"} />
+        <Tag
+          tone="primary"
+          icon={model ? "dns" : "smartphone"}
+          label={model ? `Written by ${model}` : "Written on this phone"}
+        />
       </View>
     </>
   );
@@ -43,7 +47,11 @@ function Waiting({ cause }: { cause: string | null }) {
   const online = useOnline();
   const server = useSummaryServer();
   const offline = server && !online && "You are offline. It will be written when the phone reconnects.";
-  return <Text variant="detail">{offline || (cause ? `${cause} It will be tried again by itself.` : "Writing the summary…")}</Text>;
+  return (
+    <Text variant="detail">
+      {offline || (cause ? `${cause} It will be tried again by itself.` : "Writing the summary…")}
+    </Text>
+  );
 }
 
 interface SummaryCardProps {
@@ -75,14 +83,28 @@ export function SummaryCard({ draft, callId, justEnded, children }: SummaryCardP
       </View>
       {status === "pending" && consented && <Waiting cause={summary?.cause ?? null} />}
       {status === "failed" && (
-        <Banner tone="error" icon="error-outline" message={summary?.cause ?? "It was not written."} action={{ label: "Retry", onPress: summarise.run }} />
+        <Banner
+          tone="error"
+          icon="error-outline"
+          message={summary?.cause ?? "It was not written."}
+          action={{ label: "Retry", onPress: summarise.run }}
+        />
       )}
-      {status === "skipped" && <Text variant="detail">The note is empty. Tap a template or write a few words first.</Text>}
-      {status === "done" && summary?.outdated && <Text variant="detail">The note has changed since this was written.</Text>}
+      {status === "skipped" && (
+        <Text variant="detail">The note is empty. Tap a template or write a few words first.</Text>
+      )}
+      {status === "done" && summary?.outdated && (
+        <Text variant="detail">The note has changed since this was written.</Text>
+      )}
       {status === "done" && summary && <Written summary={summary} />}
       {children}
       {!consented && status !== "done" && (
-        <Banner tone="primary" icon="lock-outline" message={NEEDS_CONSENT} action={{ label: "Open", onPress: () => router.navigate("/settings/summaries") }} />
+        <Banner
+          tone="primary"
+          icon="lock-outline"
+          message={NEEDS_CONSENT}
+          action={{ label: "Open", onPress: () => router.navigate("/settings/summaries") }}
+        />
       )}
     </Card>
   );

@@ -19,7 +19,11 @@ export function ConsentSwitch() {
       <OptionSwitch
         icon="auto-awesome"
         label="AI summaries"
-        hint={server ? `Your consent to send notes to ${new URL(server.endpoint).host}.` : "Your consent to summarise notes, on this phone."}
+        hint={
+          server
+            ? `Your consent to send notes to ${new URL(server.endpoint).host}.`
+            : "Your consent to summarise notes, on this phone."
+        }
         on={useSummaryConsent()}
         onChange={(on) => (on ? setAsking(true) : withdraw.run())}
       />

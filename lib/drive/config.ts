@@ -1,14 +1,7 @@
 import * as z from "zod/mini";
 
 import { Refusal } from "@/lib/failure";
-
-const LOOPBACK = ["localhost", "127.0.0.1", "[::1]"];
-
-/** A token sent over plain HTTP could be read on the way. */
-function isPrivateChannel(address: string): boolean {
-  const { protocol, hostname } = new URL(address);
-  return protocol === "https:" || (protocol === "http:" && LOOPBACK.includes(hostname));
-}
+import { isPrivateChannel } from "@/lib/private-channel";
 
 const address = z.url({ abort: true }).check(z.refine(isPrivateChannel));
 

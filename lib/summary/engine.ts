@@ -43,7 +43,10 @@ export function createSummaryEngine({ db, now, settings, server, serviceFor, isO
   const consented = () => hasConsent(settings.get(), server());
 
   const change = (tx: Queries, callId: string, set: Partial<Summary>) =>
-    tx.update(summaries).set({ ...set, updatedAt: now() }).where(and(eq(summaries.callId, callId), isPending()));
+    tx
+      .update(summaries)
+      .set({ ...set, updatedAt: now() })
+      .where(and(eq(summaries.callId, callId), isPending()));
 
   const tryLater = ({ attempts }: Summary, cause: string | null): Partial<Summary> => ({
     cause,
@@ -70,14 +73,17 @@ export function createSummaryEngine({ db, now, settings, server, serviceFor, isO
         cause: null,
       }),
       (error: unknown): Partial<Summary> =>
-        error instanceof Unreachable ? tryLater(row, error.message) : { status: "failed", cause: describeFailure(error) },
+        error instanceof Unreachable
+          ? tryLater(row, error.message)
+          : { status: "failed", cause: describeFailure(error) },
     );
     await db.atomically(async (tx) => {
       const isCurrent = (await noteOfCall(tx, row.callId))?.revision === note.revision;
       if (signal.aborted) return;
       if (isCurrent) return change(tx, row.callId, { ...outcome, noteRevision: note.revision });
       // The reply is for an older note. A request made since then is already waiting its turn, and keeps it.
-      if ((await readSummary(tx, row.callId))?.noteRevision === row.noteRevision) await change(tx, row.callId, tryLater(row, null));
+      if ((await readSummary(tx, row.callId))?.noteRevision === row.noteRevision)
+        await change(tx, row.callId, tryLater(row, null));
     });
   }
 
@@ -105,7 +111,10 @@ export function createSummaryEngine({ db, now, settings, server, serviceFor, isO
       const set = { ...state, noteRevision, cause: null, attempts: 0, retryAt: null, updatedAt: now() };
       const id = before?.id ?? callId;
       await forgetDeletion(tx, summaries, id);
-      await tx.insert(summaries).values({ id, callId, createdAt: now(), ...set }).onConflictDoUpdate({ target: summaries.callId, set });
+      await tx
+        .insert(summaries)
+        .values({ id, callId, createdAt: now(), ...set })
+        .onConflictDoUpdate({ target: summaries.callId, set });
     });
     // A row that could not be updated stays pending, and the next run takes it up.
     runQueue().catch(() => {});
@@ -145,7 +154,15 @@ export function createSummaryEngine({ db, now, settings, server, serviceFor, isO
     },
 
     async nextRetryAt(): Promise<Date | null> {
-      return (await db.select({ at: min(summaries.retryAt) }).from(summaries).where(isPending()).get())?.at ?? null;
+      return (
+        (
+          await db
+            .select({ at: min(summaries.retryAt) })
+            .from(summaries)
+            .where(isPending())
+            .get()
+        )?.at ?? null
+      );
     },
   };
 }

@@ -5,7 +5,12 @@ import type { NoteContext } from "@/lib/action-items/types";
 import type { NoteItem } from "@/lib/notes/items";
 
 /** Adds a model's items for the clauses in which the phone found none. Their times are read from the note, never from the model. */
-export function withModelItems(found: NoteItem[], supported: SupportedItem[], text: string, { writtenAt, ...region }: NoteContext): NoteItem[] {
+export function withModelItems(
+  found: NoteItem[],
+  supported: SupportedItem[],
+  text: string,
+  { writtenAt, ...region }: NoteContext,
+): NoteItem[] {
   if (supported.length === 0) return found;
   const added = new Map<string, NoteItem>();
   for (const { text: source, start } of splitClauses(text)) {

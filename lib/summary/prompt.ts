@@ -23,7 +23,9 @@ const REPLY_SCHEMA = {
   additionalProperties: false,
 };
 
-const distinctLines = z.array(z.string().check(z.trim())).check(z.overwrite((all) => [...new Set(all)].filter(Boolean).slice(0, MOST_ITEMS)));
+const distinctLines = z
+  .array(z.string().check(z.trim()))
+  .check(z.overwrite((all) => [...new Set(all)].filter(Boolean).slice(0, MOST_ITEMS)));
 
 export const replyRules = z.object({
   summary: z.string().check(z.trim(), z.minLength(1)),
@@ -32,7 +34,10 @@ export const replyRules = z.object({
 });
 
 /** The five fields are named one by one, so that nothing else can ride along. */
-export function chatBody(model: string, { contactName, direction, durationSec, noteText, templateKeys }: SummaryRequest) {
+export function chatBody(
+  model: string,
+  { contactName, direction, durationSec, noteText, templateKeys }: SummaryRequest,
+) {
   return {
     model,
     temperature: 0,

@@ -18,13 +18,22 @@ function withoutNumber(text: string, numberKey: string | null): string {
   return text.replace(WRITTEN_NUMBER, (written) => (toDialString(written).includes(tail) ? "[their number]" : written));
 }
 
-export const noteOfCall = (db: Queries, callId: string) => db.select().from(notes).where(eq(notes.callId, callId)).get();
+export const noteOfCall = (db: Queries, callId: string) =>
+  db.select().from(notes).where(eq(notes.callId, callId)).get();
 
 /** Null when there is nothing to summarise. The number stays out, even where it stands as the name or in the note. */
-export async function readRequest(db: Queries, callId: string): Promise<{ request: SummaryRequest; note: Note } | null> {
+export async function readRequest(
+  db: Queries,
+  callId: string,
+): Promise<{ request: SummaryRequest; note: Note } | null> {
   const note = await noteOfCall(db, callId);
   const call = await db
-    .select({ name: presentIdentity(calls).name, numberKey: calls.numberKey, direction: calls.direction, durationSec: calls.durationSec })
+    .select({
+      name: presentIdentity(calls).name,
+      numberKey: calls.numberKey,
+      direction: calls.direction,
+      durationSec: calls.durationSec,
+    })
     .from(calls)
     .leftJoin(contacts, eq(contacts.id, calls.contactId))
     .where(eq(calls.id, callId))

@@ -5,7 +5,8 @@ import type { Settings } from "@/lib/settings/types";
 
 import type { SummaryServer } from "./types";
 
-const withoutInvisibles = (typed: string) => typed.replace(/[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, "").trim();
+const withoutInvisibles = (typed: string) =>
+  typed.replace(/[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, "").trim();
 
 /** People paste a bare host, a base address or the whole path. Each gives the whole path. */
 function completeEndpoint(typed: string): string {
@@ -23,11 +24,19 @@ function completeEndpoint(typed: string): string {
 export const serverRules = z.object({
   endpoint: z.string().check(
     z.overwrite(completeEndpoint),
-    z.refine((endpoint) => endpoint !== "", { error: "Enter an address, such as https://ai.example.com/v1.", abort: true }),
+    z.refine((endpoint) => endpoint !== "", {
+      error: "Enter an address, such as https://ai.example.com/v1.",
+      abort: true,
+    }),
     z.refine(isPrivateChannel, "Use an https:// address. Plain HTTP is only for this phone itself (localhost)."),
-    z.refine((endpoint) => !new URL(endpoint).username, "Take the name and password out of the address, and use the key."),
+    z.refine(
+      (endpoint) => !new URL(endpoint).username,
+      "Take the name and password out of the address, and use the key.",
+    ),
   ),
-  model: z.string().check(z.overwrite(withoutInvisibles), z.minLength(1, "Enter the model's name, as the server knows it.")),
+  model: z
+    .string()
+    .check(z.overwrite(withoutInvisibles), z.minLength(1, "Enter the model's name, as the server knows it.")),
 });
 
 export const originOf = (server: SummaryServer | null) => server && new URL(server.endpoint).origin;

@@ -37,10 +37,13 @@ function failureOf(error: unknown): Error {
 function readReply(body: unknown): SummaryReply {
   const choice = completionRules.safeParse(body).data?.choices[0];
   if (!choice) throw new Refusal(MALFORMED);
-  if (choice.message.refusal || choice.finish_reason === "content_filter") throw new Refusal("The model declined to summarise this note.");
+  if (choice.message.refusal || choice.finish_reason === "content_filter")
+    throw new Refusal("The model declined to summarise this note.");
   if (choice.finish_reason === "length") throw new Refusal(CUT_OFF);
   // Servers that ignore the schema let the model think aloud, or fence its JSON.
-  const json = choice.message.content?.replace(/^\s*<think>[^]*?<\/think>/, "").replace(/^\s*```(?:json)?|```\s*$/g, "");
+  const json = choice.message.content
+    ?.replace(/^\s*<think>[^]*?<\/think>/, "")
+    .replace(/^\s*```(?:json)?|```\s*$/g, "");
   try {
     return replyRules.parse(JSON.parse(json ?? ""));
   } catch {
@@ -49,7 +52,11 @@ function readReply(body: unknown): SummaryReply {
 }
 
 /** Speaks the chat-completions protocol that llama.cpp, Ollama and vLLM share. */
-export function createHttpsSummaryService({ endpoint, model }: SummaryServer, key: string | null, timeout = TIMEOUT_MS): SummaryService {
+export function createHttpsSummaryService(
+  { endpoint, model }: SummaryServer,
+  key: string | null,
+  timeout = TIMEOUT_MS,
+): SummaryService {
   return {
     async summarise(request, signal) {
       const headers = key ? { Authorization: `Bearer ${key}` } : {};

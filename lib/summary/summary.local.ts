@@ -15,7 +15,10 @@ const SENTENCE_END = /\n+|[;•]|(?<!\b(?:mr|mrs|ms|dr|st|no|approx|\p{L}))[.!?�
 
 function asLine(words: string): string {
   const letters = [...words.replace(/^[\s,.:*–-]+|[\s,.:–-]+$/g, "").replace(/\s+/g, " ")];
-  const line = letters.length > LONGEST_LINE ? `${letters.slice(0, LONGEST_LINE).join("").replace(/ \S*$/, "")}…` : letters.join("");
+  const line =
+    letters.length > LONGEST_LINE
+      ? `${letters.slice(0, LONGEST_LINE).join("").replace(/ \S*$/, "")}…`
+      : letters.join("");
   return line.charAt(0).toUpperCase() + line.slice(1);
 }
 
@@ -38,12 +41,18 @@ function write(request: SummaryRequest): SummaryReply {
     .split(SENTENCE_END)
     .map((words) => asLine(words.replace(/(?:^|[\s,]+)(?:and|but|so|then|also)[\s,]*$/i, "")))
     .filter((line) => /[\p{L}\p{N}]{2}/u.test(line));
-  const nextSteps = STANDARD_TEMPLATES.filter(({ name }) => templateKeys.includes(name)).map(({ nextStep }) => nextStep);
+  const nextSteps = STANDARD_TEMPLATES.filter(({ name }) => templateKeys.includes(name)).map(
+    ({ nextStep }) => nextStep,
+  );
   const actionItems = [...items.map(({ title }) => title), ...nextSteps];
   const outcome = [...templateKeys, ...facts.slice(0, 1)].map(asSentence);
   const next = actionItems[0] ? [`Next: ${asSentence(actionItems[0])}`] : [];
   const takeaways = facts.length > 1 ? facts.slice(1) : [...templateKeys, ...facts];
-  return { summary: [opening(request), ...outcome, ...next].join(" "), takeaways: takeaways.slice(0, MOST_TAKEAWAYS), actionItems };
+  return {
+    summary: [opening(request), ...outcome, ...next].join(" "),
+    takeaways: takeaways.slice(0, MOST_TAKEAWAYS),
+    actionItems,
+  };
 }
 
 /** Writes the same summary for the same note, with no model and no network. Only a simulated phone changes `mode`. */

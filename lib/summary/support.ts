@@ -5,7 +5,9 @@ import { TITLE_LIMIT } from "@/lib/tasks/types";
 import { foldText } from "@/lib/text/fold";
 
 const FILLER = new Set(
-  "a an the to of for on in at by with and or about from is are be will should need needs must i me my we our you your he him his she her they them their it this that please".split(" "),
+  "a an the to of for on in at by with and or about from is are be will should need needs must i me my we our you your he him his she her they them their it this that please".split(
+    " ",
+  ),
 );
 const NEGATED = /\b(?:no|not|never|nothing|dont|cancell?ed)\b|n't\b/;
 /** Enough of a word to know it through its endings. */
@@ -13,7 +15,9 @@ const STEM_LENGTH = 5;
 
 function stemsOf(text: string): string[] {
   const words = foldText(text).split(/[^\p{L}\p{N}]+/u);
-  return words.filter((word) => word && !FILLER.has(word)).map((word) => word.replace(/(?:ing|s)$/, "").slice(0, STEM_LENGTH));
+  return words
+    .filter((word) => word && !FILLER.has(word))
+    .map((word) => word.replace(/(?:ing|s)$/, "").slice(0, STEM_LENGTH));
 }
 
 /** Each clause and template, with its words. One that the phone reads as an action also has its title's, with shorthand spelt out. */
@@ -24,18 +28,29 @@ function groundsOf(note: Pick<Note, "text" | "templates" | "createdAt">) {
     if (!item && NEGATED.test(foldText(text))) return [];
     return { source: text, stems: stemsOf(`${text} ${item?.title ?? ""}`), isAction: item !== undefined };
   });
-  const templates = note.templates.map(({ name, nextStep }) => ({ source: name, stems: stemsOf(`${name} ${nextStep}`), isAction: true }));
+  const templates = note.templates.map(({ name, nextStep }) => ({
+    source: name,
+    stems: stemsOf(`${name} ${nextStep}`),
+    isAction: true,
+  }));
   return [...clauses, ...templates];
 }
 
 /** Ties each of a model's items to the clause that holds most of its words, and drops one that has none. */
-export function supportedItems(titles: string[], note: Pick<Note, "text" | "templates" | "createdAt">, contactName: string | null): SupportedItem[] {
+export function supportedItems(
+  titles: string[],
+  note: Pick<Note, "text" | "templates" | "createdAt">,
+  contactName: string | null,
+): SupportedItem[] {
   const grounds = groundsOf(note);
   const nameStems = stemsOf(contactName ?? "");
   return titles.flatMap((title) => {
     const stems = stemsOf(title).filter((stem) => !nameStems.includes(stem));
     const [best] = grounds
-      .map((ground) => ({ ...ground, share: stems.filter((stem) => ground.stems.includes(stem)).length / stems.length }))
+      .map((ground) => ({
+        ...ground,
+        share: stems.filter((stem) => ground.stems.includes(stem)).length / stems.length,
+      }))
       // Half is too little for a plain statement: "sent the quote" does not support "Send the quote".
       .filter(({ share, isAction }) => (isAction ? share >= 0.5 : share > 0.5))
       .sort((a, b) => b.share - a.share);
