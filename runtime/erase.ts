@@ -11,6 +11,7 @@ import { telecom } from "./phone/telecom";
 import { queryClient } from "./query-client";
 import { eraseReminders } from "./reminders";
 import { settings } from "./settings";
+import { summaryEngine } from "./summary";
 import { syncEngine } from "./sync";
 import { showToast } from "./toast";
 
@@ -29,6 +30,7 @@ export const { eraseAll, finish: finishErase } = createEraseEngine({
     toast: () => showToast(null),
     sync: () => syncEngine.erase(),
     drafts: () => eraseDrafts(),
+    summaries: () => summaryEngine.abort(),
     telecom: () => telecom.erase(),
   },
   copies: {

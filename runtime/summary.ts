@@ -48,8 +48,6 @@ async function waitForNextRetry() {
   if (retryAt) retryTimer = setTimeout(runDue, Math.max(0, retryAt.getTime() - clock.now().getTime()) + 100);
 }
 
-export const eraseSummaryState = async () => summaryEngine.abort();
-
 export function startSummaries(): void {
   onlineManager.setEventListener(watchOnline);
   onlineManager.subscribe((online) => online && runAll());

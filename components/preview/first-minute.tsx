@@ -8,17 +8,12 @@ import { simulator } from "@/preview/simulator";
 import { PanelButton, PanelSection } from "./panel-parts";
 import { useCallReading, usePhoneReading } from "./use-phone";
 
-function nextAlarmAt(): number | null {
-  const times: number[] = [];
-  return times.length > 0 ? Math.min(...times) : null;
-}
-
 /** Walks a visitor through the main job: a call, its note and callback, and the reminder. */
 export function FirstMinute() {
   const onboarded = useSetting("onboarded");
   const hasContacts = usePhoneReading(() => simulator.contacts().length > 0);
   const lineState = useCallReading(({ calls }) => calls[0]?.state ?? null);
-  const alarmAt = usePhoneReading(nextAlarmAt);
+  const alarmAt = usePhoneReading(() => simulator.alarms()[0]?.at ?? null);
   const now = useNow();
   const formats = useFormats();
 
