@@ -16,6 +16,7 @@ export function IndexBar({ onJump }: { onJump: (position: number) => void }) {
   const height = useSharedValue(1);
   const fingerY = useSharedValue(0);
   const position = useSharedValue(-1);
+  const wasDragged = useSharedValue(false);
   const bubble = useAnimatedStyle(() => ({
     opacity: withTiming(position.get() < 0 ? 0 : 1, { duration: 120 }),
     transform: [{ translateY: clamp(fingerY.get() - BUBBLE_SIZE / 2, 0, height.get() - BUBBLE_SIZE) }],
@@ -26,8 +27,15 @@ export function IndexBar({ onJump }: { onJump: (position: number) => void }) {
     onJump(next);
   }
 
+  /** A browser ends a drag with a click on the letter where it began. */
+  function tap(index: number) {
+    if (!wasDragged.get()) onJump(index);
+    wasDragged.set(false);
+  }
+
   const drag = Gesture.Pan()
     .activeOffsetY([-6, 6])
+    .onStart(() => wasDragged.set(true))
     .onUpdate(({ y }) => {
       const next = clamp(Math.floor((y / height.get()) * LETTER_COUNT), 0, LETTER_COUNT - 1);
       fingerY.set(y);
@@ -51,7 +59,8 @@ export function IndexBar({ onJump }: { onJump: (position: number) => void }) {
               key={letter}
               role="button"
               aria-label={letter}
-              onPress={() => onJump(index)}
+              onPressIn={() => wasDragged.set(false)}
+              onPress={() => tap(index)}
               className="flex-1 items-center justify-center active:opacity-50"
             >
               <Text allowFontScaling={false} className="text-[11px] font-semibold leading-[12px] text-primary-ink">

@@ -1,5 +1,3 @@
-import { View } from "react-native";
-
 import { DueReminderCard } from "@/components/reminders/due-reminder-card";
 import { IconButton } from "@/components/ui/button";
 import { goBack, Page } from "@/components/ui/screen";

@@ -26,8 +26,9 @@ test("check 9: tapping Q on the index bar jumps to Mara Quill", async ({ page, p
   const { x, y, width, height } = await phone.button("T").boundingBox();
   await page.mouse.move(x + width / 2, y + height / 2, { steps: 10 });
   await page.mouse.up();
-  await page.waitForTimeout(300);
   await expect(phone.text("Sam Taker")).toBeInViewport();
+  await phone.button("C").click();
+  await expect(phone.text("Sam Caker")).toBeInViewport();
 });
 
 test("check 10: searching INVOICE finds the note under Summaries/Notes", async ({ page, phone }) => {
@@ -84,4 +85,17 @@ test("without the permission there are numbers only, and a way to grant it", asy
   await phone.tab("Contacts").click();
   await phone.button("Allow contacts").click();
   await expect(row(page, "Mara Quill")).toBeVisible();
+});
+
+test("an open Recents shows a callback's mark, and a withheld caller who cannot be called", async ({ page, phone }) => {
+  await phone.start({ contacts: [MARA] });
+  await phone.takeCall();
+  await phone.note.fill("cb tmrw 3pm");
+  await phone.button("Save").click();
+  await phone.tab("Recents").click();
+  await expect(row(page, "Mara Quill")).toContainText("Callback");
+  await phone.simulator.ring({ number: null, simSlot: 0 });
+  await phone.simulator.remoteHangUp();
+  await expect(row(page, "Number withheld")).toContainText(/Missed.*Unknown/);
+  await expect(phone.button("Call Number withheld")).toHaveCount(0);
 });
