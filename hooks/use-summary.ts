@@ -43,11 +43,7 @@ export function useAutomaticSummary(draft: OpenDraft, callId: string, justEnded:
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
     const settle = () => {
-      if (draft.isDiscarded()) return;
-      draft
-        .flush()
-        .then(() => summaryEngine.noteSettled(callId))
-        .catch(showFailure);
+      if (!draft.isDiscarded()) summaryEngine.noteSettled(callId, draft.flush()).catch(showFailure);
     };
     const stop = draft.store.subscribe(({ draft: next }, { draft: before }) => {
       if (next.text === before.text && next.templates === before.templates) return;

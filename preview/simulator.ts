@@ -26,10 +26,7 @@ export const simulator = {
     await handset.openApp();
   },
   setOnline: (online: boolean) => handset.store.setState({ online }),
-  async setSummaryService(mode: SummaryMode) {
-    summaryService.setState({ mode });
-    await handset.resume();
-  },
+  setSummaryService: (mode: SummaryMode) => summaryService.setState({ mode }),
   setLocked: handset.setLocked,
   async setSimCount(simCount: number) {
     handset.store.setState({ simCount });

@@ -3,7 +3,7 @@ import { cn } from "@/components/ui/cn";
 import { FirstMinute } from "./first-minute";
 import { NotificationCard } from "./notification-card";
 import { PanelSection } from "./panel-parts";
-import { CallControls, ClockControls, FaultControls, PhoneControls } from "./phone-controls";
+import { CallControls, ClockControls, FaultControls, PermissionControls, PhoneControls } from "./phone-controls";
 import { useShade } from "./use-phone";
 
 interface ControlPanelProps {
@@ -38,6 +38,7 @@ export function ControlPanel({ className, onPhoneNeeded }: ControlPanelProps) {
         <ClockControls />
       </div>
       <PhoneControls />
+      <PermissionControls />
       <FaultControls />
     </aside>
   );

@@ -1,12 +1,14 @@
 import { useStore } from "zustand";
 
 import { useFormats, useNow } from "@/hooks/use-time";
+import { DRIVE_MODES } from "@/lib/drive/types";
+import { SUMMARY_MODES } from "@/lib/summary/summary.local";
 import { PERMISSION_NAMES, type PermissionName } from "@/preview/permissions";
-import { handset } from "@/preview/phone";
+import { handset, simulatedDrive, summaryService } from "@/preview/phone";
 import { SAMPLE_CALLERS } from "@/preview/sample-contacts";
 import { simulator } from "@/preview/simulator";
 
-import { PanelButton, PanelRow, PanelSection, PanelToggle } from "./panel-parts";
+import { PanelButton, PanelRow, PanelSection, PanelSelect, PanelToggle } from "./panel-parts";
 import { useCallReading } from "./use-phone";
 
 const MINUTE = 60_000;
@@ -92,6 +94,24 @@ export function PhoneControls() {
 }
 
 export function FaultControls() {
+  const summaryMode = useStore(summaryService, (state) => state.mode);
+  const driveMode = useStore(simulatedDrive.store, (state) => state.mode);
+  return (
+    <PanelSection title="The local services">
+      <PanelRow>
+        <PanelSelect
+          label="Summary service"
+          value={summaryMode}
+          choices={SUMMARY_MODES}
+          onChange={simulator.setSummaryService}
+        />
+        <PanelSelect label="Drive" value={driveMode} choices={DRIVE_MODES} onChange={simulator.setDrive} />
+      </PanelRow>
+    </PanelSection>
+  );
+}
+
+export function PermissionControls() {
   const statuses = useStore(handset.permissions.store);
   return (
     <PanelSection title="Permissions that the phone allows">

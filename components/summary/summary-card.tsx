@@ -66,7 +66,7 @@ export function SummaryCard({ draft, callId, justEnded, children }: SummaryCardP
   useAutomaticSummary(draft, callId, justEnded);
   const stored = useSummary(callId);
   const consented = useSummaryConsent();
-  const summarise = useAction(() => draft.flush().then(() => summaryEngine.summarise(callId)));
+  const summarise = useAction(() => summaryEngine.summarise(callId, draft.flush()));
   const summary = stored?.status === "skipped" && stored.outdated ? null : stored;
   const status = summary?.status;
   const mayAsk = !summary || status === "skipped" || (status === "done" && summary.outdated);

@@ -30,7 +30,8 @@ export interface DocumentFolder {
   modifiedAt(name: string): Promise<Date | null>;
 }
 
-export type DriveMode = "working" | "unreachable" | "refusing";
+export const DRIVE_MODES = ["working", "unreachable", "refusing"] as const;
+export type DriveMode = (typeof DRIVE_MODES)[number];
 
 const FAULTS = {
   unreachable: "The drive could not be reached. Check your connection, then try again.",

@@ -99,14 +99,19 @@ export function createSummaryEngine({ db, now, settings, server, serviceFor, isO
     });
   }
 
-  /** Stores the request and returns, so that nobody waits for the reply. */
-  async function ask(callId: string, { again }: { again: boolean }) {
+  /**
+   * Stores the request and returns, so that nobody waits for the reply. `noteStored` is the note's own write. Consent
+   * must hold before it as well as after, or consent given while it waited would send an older note.
+   */
+  async function ask(callId: string, noteStored: Promise<void> | undefined, { again }: { again: boolean }) {
+    const consentedAtFirst = consented();
+    await noteStored;
     await db.atomically(async (tx) => {
       const read = await readRequest(tx, callId);
       const noteRevision = read?.note.revision ?? 0;
       const before = await readSummary(tx, callId);
       if (before?.noteRevision === noteRevision && !again) return;
-      if (read && !consented()) throw new Refusal(NEEDS_CONSENT);
+      if (read && !(consentedAtFirst && consented())) throw new Refusal(NEEDS_CONSENT);
       const state = read ? { status: "pending" as const } : { status: "skipped" as const, ...NO_RESULT };
       const set = { ...state, noteRevision, cause: null, attempts: 0, retryAt: null, updatedAt: now() };
       const id = before?.id ?? callId;
@@ -134,12 +139,12 @@ export function createSummaryEngine({ db, now, settings, server, serviceFor, isO
   return {
     runQueue,
     abort,
-    summarise: (callId: string) => ask(callId, { again: true }),
+    summarise: (callId: string, noteStored?: Promise<void>) => ask(callId, noteStored, { again: true }),
 
     /** The automatic run, for a pause in typing and for leaving the note. */
-    async noteSettled(callId: string) {
+    async noteSettled(callId: string, noteStored?: Promise<void>) {
       const automatic = settings.get().autoSummary && hasFeature(settings.get(), "autoSummary");
-      if (automatic && consented()) await ask(callId, { again: false });
+      await (automatic && consented() ? ask(callId, noteStored, { again: false }) : noteStored);
     },
 
     /** The queue is emptied first, so that consent never sends an old note. */
