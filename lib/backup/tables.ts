@@ -1,16 +1,16 @@
 import { getTableColumns, getTableName } from "drizzle-orm";
 import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 
-import { contactNumbers, contacts, deletions, summaries } from "@/drizzle/schema";
+import { contactNumbers, contacts, deletions, reminders, summaries } from "@/drizzle/schema";
 import { ALL_TABLES } from "@/lib/database/tables";
 
 import type { Row } from "./types";
 
 /** Rebuilt on each phone, and never copied. */
-export const LOCAL_TABLES: SQLiteTable[] = [contacts, contactNumbers];
+export const LOCAL_TABLES: SQLiteTable[] = [contacts, contactNumbers, reminders];
 
 /** These hold on one phone only, in whichever table they appear. */
-export const LOCAL_COLUMNS = ["contactId", "notificationId", "awaitsWriteUp"];
+export const LOCAL_COLUMNS = ["contactId", "notificationId", "awaitsWriteUp", "attempts", "retryAt"];
 
 export interface CopiedTable {
   name: string;
@@ -23,8 +23,11 @@ export interface CopiedTable {
   portable: (row: Row) => Row;
 }
 
+const NOT_WRITTEN = "This summary had not been written when the backup was made.";
+
 /** A pending summary would be sent from the other phone with nobody asking. A failed one waits for Retry. */
-const neverPending = (row: Row): Row => (row.status === "pending" ? { ...row, status: "failed" } : row);
+const neverPending = (row: Row): Row =>
+  row.status === "pending" ? { ...row, status: "failed", cause: NOT_WRITTEN } : row;
 
 function describeTable(table: SQLiteTable): CopiedTable {
   const columns = Object.values(getTableColumns(table)).filter(({ name }) => !LOCAL_COLUMNS.includes(name));

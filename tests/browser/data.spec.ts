@@ -56,10 +56,12 @@ test("check 11: Erase all empties every tab and leaves no reminder", async ({ pa
   await callAndWrite(phone);
   await phone.tab("Tasks").click();
   await expect(phone.text(/Mara Quill/).first()).toBeVisible();
+  await expect.poll(() => phone.simulator.alarms()).not.toEqual([]);
   expect(await storesWithPhrase(page)).not.toEqual([]);
 
   await eraseAll(page, phone);
   await expectEmptyTabs(phone);
+  expect(await phone.simulator.alarms()).toEqual([]);
   expect(await storesWithPhrase(page)).toEqual([]);
 
   await page.reload();
@@ -102,6 +104,7 @@ test("the local copy and the purchase outlive an erase, and the copy needs its c
   await expect(phone.text("1 note")).toBeVisible();
   await phone.button("Replace my data").click();
   await expect(phone.text("The backup was restored.")).toBeVisible();
+  await expect.poll(() => phone.simulator.alarms()).not.toEqual([]);
   await phone.button("Back").click();
   await phone.tab("Recents").click();
   await expect(phone.text("Mara Quill").first()).toBeVisible();

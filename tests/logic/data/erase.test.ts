@@ -2,10 +2,12 @@ import { mkdtempSync, readdirSync, readFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { expect, test, vi } from "vitest";
 
+import { calls } from "@/drizzle/schema";
 import { ALL_TABLES } from "@/lib/database/tables";
 import { createEraseEngine } from "@/lib/erase/engine";
 import { SECRET_NAMES } from "@/lib/secrets/types";
 import { settingsSchema } from "@/lib/settings/types";
+import { createSummaryEngine } from "@/lib/summary/engine";
 
 import { testDatabase } from "../../support/database";
 import { memoryDrive, syncingPhone } from "../../support/sync";
@@ -64,6 +66,28 @@ test.each(["download", "upload"])("a sync whose %s ends after the erase brings n
   await eraser().eraseAll();
   reply();
   expect(await outcome).toContain("Stopped");
+  await expectErased();
+});
+
+test("a summary that arrives after the erase brings nothing back", async () => {
+  const { phone, eraser, expectErased } = await usedPhone();
+  const at = phone.now();
+  await phone.db.insert(calls).values({ id: "call", direction: "in", startedAt: at, durationSec: 9, updatedAt: at });
+  await phone.write("call", PHRASE, 1, { callId: "call" });
+  let reply;
+  const service = { summarise: () => new Promise((resolve) => (reply = resolve)) };
+  const summary = createSummaryEngine({
+    ...phone,
+    server: () => null,
+    isOnline: () => true,
+    serviceFor: async () => service,
+  });
+  await summary.giveConsent();
+  await summary.summarise("call");
+  await vi.waitUntil(() => reply, 30_000);
+  await eraser({ writers: { sync: phone.engine.erase, summaries: summary.abort } }).eraseAll();
+  reply({ summary: PHRASE, takeaways: [], actionItems: [] });
+  await summary.runQueue();
   await expectErased();
 });
 
