@@ -1,12 +1,15 @@
 import { PermissionRow } from "@/components/onboarding/permission-row";
+import { PROBLEM_WORDING } from "@/components/reminders/problems";
 import { OptionGroup } from "@/components/ui/options";
 import { Page, ScrollBody } from "@/components/ui/screen";
 import { LoadingState } from "@/components/ui/states";
 import { useMirrorStatus } from "@/hooks/use-contacts";
 import { useContactsPrompt } from "@/hooks/use-contacts-prompt";
 import { usePhoneAccess } from "@/hooks/use-phone-access";
+import { useReminderProblems } from "@/hooks/use-reminders";
 import { telecom } from "@/runtime/phone/telecom";
 import { grantPermission, retryRole } from "@/runtime/phone-access";
+import { reminderEngine } from "@/runtime/reminders";
 
 function CallPermissions() {
   const access = usePhoneAccess();
@@ -54,11 +57,36 @@ function CallPermissions() {
   );
 }
 
+const REMINDER_PERMISSIONS = [
+  { problem: "permission", hint: "Shows incoming calls and callback reminders." },
+  { problem: "inexact", hint: "Lets a reminder ring on the minute." },
+] as const;
+
+function ReminderPermissions() {
+  const problems = useReminderProblems();
+  if (!problems) return <LoadingState />;
+  return (
+    <OptionGroup title="Reminders" footnote="The microphone is asked for when you first dictate a note.">
+      {REMINDER_PERMISSIONS.map(({ problem, hint }) => (
+        <PermissionRow
+          key={problem}
+          icon={PROBLEM_WORDING[problem].icon}
+          label={PROBLEM_WORDING[problem].label}
+          hint={hint}
+          granted={!problems.includes(problem)}
+          grant={() => reminderEngine.resolve(problem)}
+        />
+      ))}
+    </OptionGroup>
+  );
+}
+
 export default function PermissionsPage() {
   return (
     <Page title="Permissions">
       <ScrollBody>
         <CallPermissions />
+        <ReminderPermissions />
       </ScrollBody>
     </Page>
   );

@@ -1,6 +1,6 @@
 import { expect, test } from "./phone";
 
-const PERMISSIONS = ["Default phone app", "Phone", "Call log", "Contacts"];
+const PERMISSIONS = ["Default phone app", "Phone", "Call log", "Contacts", "Notifications", "Alarms and reminders"];
 
 async function openPermissions(phone) {
   await phone.tab("Settings").click();
