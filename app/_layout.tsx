@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { useColorScheme } from "react-native";
 
 import { CallChrome } from "@/components/calls/call-chrome";
+import { PostCallWarmUp } from "@/components/post-call/post-call-warm-up";
 import { RootProviders } from "@/components/root-providers";
 import { screenLayout } from "@/components/ui/screen-boundary";
 import { useRequestedScreen } from "@/hooks/use-requested-screen";
@@ -23,6 +24,7 @@ function Screens() {
         screenLayout={screenLayout}
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }}
       />
+      <PostCallWarmUp />
     </CallChrome>
   );
 }

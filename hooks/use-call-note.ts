@@ -1,4 +1,7 @@
+import { useState } from "react";
+
 import { subjectOfCall } from "@/lib/notes/types";
+import { drafts } from "@/runtime/notes";
 
 import { useCall } from "./use-calls";
 import { useDraft } from "./use-draft";
@@ -6,12 +9,17 @@ import { useDraft } from "./use-draft";
 /** A call with its note's draft, shaped like a query for `Loaded`. Its data is null when there is no such call. */
 export function useCallNote(callId: string) {
   const found = useCall(callId);
+  const [wasOpen] = useState(() => drafts.peek(callId) !== undefined);
   // The draft is read beside the call, not after it. Only a conference's later people turn out to share another's.
   const { id } = subjectOfCall(found.data ?? { id: callId, number: null });
   const opened = useDraft({ id, callId: id });
-  const [call, draft] = [found.data, opened.data];
+  // "No such call", read while the call was live, is out of date once its record has been written.
+  const call = found.data ?? (found.isStale ? undefined : found.data);
+  const draft = opened.data;
   return {
     data: call && draft && { call, draft },
+    /** The draft of a call that has only just ended, which is open before the call has been read. */
+    earlyDraft: wasOpen && call === undefined && !found.error ? draft : undefined,
     error: found.error ?? opened.error,
     refetch: () => [found.refetch(), opened.refetch()],
   };

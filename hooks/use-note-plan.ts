@@ -1,6 +1,5 @@
 import { keepPreviousData } from "@tanstack/react-query";
-import { useDeferredValue, useEffect } from "react";
-import { useStore } from "zustand";
+import { startTransition, useEffect, useState } from "react";
 
 import { tasks } from "@/drizzle/schema";
 import type { OpenDraft } from "@/lib/notes/drafts";
@@ -16,11 +15,31 @@ import { useRecords } from "./use-records";
 import { useSummary } from "./use-summary";
 import { useLocale, useNow } from "./use-time";
 
-const FOLLOW_PAUSE_MS = 500;
+const READING_PAUSE_MS = 150;
+const FOLLOW_PAUSE_MS = 300;
+
+/** The note as of the last tap, or the last short pause in typing. */
+function useRestingNote(draft: OpenDraft) {
+  const [note, setNote] = useState(draft.get);
+  useEffect(() => {
+    const catchUp = () => startTransition(() => setNote(draft.get()));
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = draft.store.subscribe((state, before) => {
+      clearTimeout(timer);
+      timer = setTimeout(catchUp, state.draft.text === before.draft.text ? 0 : READING_PAUSE_MS);
+    });
+    catchUp();
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [draft]);
+  return note;
+}
 
 /** The note's action items and tasks. They are worked out behind the typing, never in its way. */
 export function useNotePlan(draft: OpenDraft) {
-  const note = useDeferredValue(useStore(draft.store, (state) => state.draft));
+  const note = useRestingNote(draft);
   const { id, callId, movedTaskId, text, templates } = note;
   const now = useNow();
   const region = { locale: useLocale().tag };

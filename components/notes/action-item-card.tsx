@@ -83,7 +83,7 @@ export function ActionItemCard({ draft, shown, planned }: ActionItemCardProps) {
               {when}
             </Text>
           </Pressable>
-          <View className="max-w-[45%] flex-row flex-wrap justify-end gap-1 py-1">
+          <View className="items-end gap-1 pb-2 pt-1">
             <Tag label={kind.word} tone={kind.tone} />
             {item.owner === "them" ? <Tag label="Their promise" tone="warning" /> : <Tag label="Mine" />}
           </View>

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { Pressable } from "react-native";
 
 import { Input } from "@/components/ui/field";
@@ -20,8 +20,11 @@ export function ItemTitle({ title, onChange }: ItemTitleProps) {
   }
 
   // Android sends no blur when the screen is left with the box still open.
-  const finishOnLeaving = useEffectEvent(finish);
-  useEffect(() => () => void finishOnLeaving(), []);
+  const latestFinish = useRef(finish);
+  useEffect(() => {
+    latestFinish.current = finish;
+  });
+  useEffect(() => () => void latestFinish.current(), []);
 
   if (typed !== null) {
     return (

@@ -6,6 +6,7 @@ import { LabelChips } from "@/components/labels/label-chips";
 import { PartyHeading } from "@/components/notes/party-heading";
 import { EmptyState } from "@/components/ui/states";
 import type { ShownCall } from "@/lib/calls/records";
+import type { Party } from "@/lib/contacts/party";
 import { callEngine } from "@/runtime/calls";
 import { showFailure } from "@/runtime/toast";
 
@@ -31,6 +32,15 @@ export function CallHeading({ call, children }: { call: ShownCall; children?: Re
       <View className="-mx-4 mt-0.5">
         <LabelChips selected={tapped ?? call.labelIds} onChange={label} />
       </View>
+    </View>
+  );
+}
+
+/** As tall as `CallHeading`, so that no chip moves under the thumb when the call's facts arrive. */
+export function EarlyHeading({ party }: { party: Party }) {
+  return (
+    <View className="pb-[42px]">
+      <PartyHeading party={party} />
     </View>
   );
 }

@@ -7,23 +7,24 @@ import { useTemplates } from "@/hooks/use-templates";
 import { wentUnanswered } from "@/lib/notes/callbacks";
 import { callEngine } from "@/runtime/calls";
 
-import { CallHeading, NoSuchCall } from "./call-heading";
+import { CallHeading, EarlyHeading, NoSuchCall } from "./call-heading";
 import { PreviousNote } from "./previous-note";
 
 export function PostCallScreen({ callId }: { callId: string }) {
   const opened = useCallNote(callId);
   // Read beside the call, so that the chips are there in the first frame.
   useTemplates();
+  const data = opened.earlyDraft ? { call: undefined, draft: opened.earlyDraft } : opened.data;
 
   return (
-    <NotePage title="After the call" draft={opened.data?.draft} onSave={() => callEngine.finishWriteUp(callId)}>
-      <Loaded query={opened}>
+    <NotePage title="After the call" draft={data?.draft} onSave={() => callEngine.finishWriteUp(callId)}>
+      <Loaded query={{ ...opened, data }}>
         {(found) =>
           found ? (
             <ScrollBody className="gap-3 pt-3">
-              <CallHeading call={found.call} />
-              <PreviousNote call={found.call} />
-              <NoteEditor draft={found.draft} justEnded unanswered={wentUnanswered(found.call)} />
+              {found.call ? <CallHeading call={found.call} /> : <EarlyHeading party={found.draft.get().party} />}
+              <PreviousNote draft={found.draft} />
+              <NoteEditor draft={found.draft} justEnded unanswered={found.call && wentUnanswered(found.call)} />
             </ScrollBody>
           ) : (
             <NoSuchCall />

@@ -2,14 +2,15 @@ import { useState } from "react";
 import { Pressable } from "react-native";
 
 import { Text } from "@/components/ui/text";
-import type { CallRecord } from "@/drizzle/schema";
 import { useLastNote } from "@/hooks/use-notes";
 import { useFormats, useNow } from "@/hooks/use-time";
-import { noteLine, subjectOfCall } from "@/lib/notes/types";
+import type { OpenDraft } from "@/lib/notes/drafts";
+import { noteLine } from "@/lib/notes/types";
 
 /** Two lines of the last note about this person. A tap shows the rest. */
-export function PreviousNote({ call }: { call: CallRecord }) {
-  const note = useLastNote(call, subjectOfCall(call).id).data;
+export function PreviousNote({ draft }: { draft: OpenDraft }) {
+  const { party, id } = draft.get();
+  const note = useLastNote(party, id).data;
   const [whole, setWhole] = useState(false);
   const now = useNow();
   const formats = useFormats();

@@ -94,7 +94,7 @@ export type OpenDraft = ReturnType<typeof openDraft>;
 /** One draft for each note in use, shared by every screen that shows it. */
 export function createDrafts(options: DraftsOptions) {
   const journal = createJournal(options.storage);
-  const held = new Map<string, { holders: number; opening: Promise<OpenDraft> }>();
+  const held = new Map<string, { holders: number; opening: Promise<OpenDraft>; draft?: OpenDraft }>();
 
   async function load(subject: NoteSubject) {
     await journal.loaded;
@@ -107,7 +107,10 @@ export function createDrafts(options: DraftsOptions) {
     const entry = held.get(subject.id) ?? { holders: 0, opening: load(subject) };
     held.set(subject.id, entry);
     entry.holders++;
-    entry.opening.catch(() => held.get(subject.id) === entry && held.delete(subject.id));
+    entry.opening.then(
+      (draft) => (entry.draft = draft),
+      () => held.get(subject.id) === entry && held.delete(subject.id),
+    );
 
     async function release() {
       const draft = await entry.opening.catch(() => null);
@@ -122,6 +125,8 @@ export function createDrafts(options: DraftsOptions) {
 
   return {
     hold,
+    /** The draft, if someone already holds it open. */
+    peek: (id: string) => held.get(id)?.draft,
     /** The notes changed since their callbacks were last set, including by an app that was then killed. */
     async unsettled(): Promise<NoteSubject[]> {
       await journal.loaded;
