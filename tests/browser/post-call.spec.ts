@@ -116,6 +116,7 @@ test("a note begun in the call carries on after it, and shows on the next call",
   await expect(phone.button("Save")).toBeVisible();
   await expect(phone.note).toHaveValue("Boiler is 12 years old");
   await phone.button("Save").click();
+  await expect(phone.tab("Dialer")).toBeVisible();
 
   await phone.takeCall();
   await expect(phone.button("What you wrote last time")).toContainText("Boiler is 12 years old");
@@ -151,6 +152,7 @@ test("an open callback is moved in one tap when the call back goes unanswered, a
   await phone.takeCall();
   const first = page.url();
   await chip(page, "In 1 hour").click();
+  await expect(phone.text("Callback set for")).toBeVisible();
   await phone.button("Save").click();
   await phone.simulator.advance(2 * HOUR);
 
