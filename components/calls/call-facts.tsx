@@ -16,12 +16,17 @@ export const DIRECTIONS: Record<CallRecord["direction"], { word: string; icon: I
 
 type Facts = Pick<CallRecord, "direction" | "durationSec" | "connected" | "simSlot" | "isConference">;
 
+export function lengthOf({ connected, durationSec, direction }: Facts): string | null {
+  if (connected) return stopwatch(durationSec);
+  return direction === "out" ? "No answer" : null;
+}
+
 /** "Outgoing · 4:32 · SIM 2", after the direction's icon. */
-export function CallFacts({ call }: { call: Facts }) {
+export function CallFacts({ call, withoutLength }: { call: Facts; withoutLength?: boolean }) {
   const { word, icon, tone } = DIRECTIONS[call.direction];
   const facts = [
     call.isConference ? "Conference" : word,
-    call.connected ? stopwatch(call.durationSec) : call.direction === "out" && "No answer",
+    !withoutLength && lengthOf(call),
     call.simSlot !== null && simName(call.simSlot),
   ];
   return (

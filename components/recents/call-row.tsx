@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { View } from "react-native";
 
-import { DIRECTIONS } from "@/components/calls/call-facts";
+import { CallFacts, DIRECTIONS, lengthOf } from "@/components/calls/call-facts";
 import { LabelTags } from "@/components/labels/label-tags";
 import { Avatar } from "@/components/ui/avatar";
 import { IconButton } from "@/components/ui/button";
@@ -14,24 +14,15 @@ import { useNumbersOnly } from "@/hooks/use-contacts";
 import { usePlaceCall } from "@/hooks/use-place-call";
 import { useHomeRegion } from "@/hooks/use-region";
 import { useFormats } from "@/hooks/use-time";
-import { simName } from "@/lib/calls/sims";
 import { partyTitle } from "@/lib/contacts/party";
 import { noteLine } from "@/lib/notes/types";
 import type { ListedCall } from "@/lib/recents/queries";
-import { stopwatch } from "@/lib/time/durations";
 
 function CallDetail({ call, unknown }: { call: ListedCall; unknown: boolean }) {
-  const { word, icon, tone } = DIRECTIONS[call.direction];
-  const facts = [call.isConference ? "Conference" : word, call.simSlot !== null && simName(call.simSlot)];
   const note = noteLine({ text: call.noteText ?? "", templates: call.templates ?? [], emoji: call.emoji });
   return (
     <>
-      <View className="flex-row items-center gap-1">
-        <Icon name={icon} tone={tone} size={15} />
-        <Text variant="detail" numberOfLines={1} className="shrink">
-          {facts.filter(Boolean).join(" · ")}
-        </Text>
-      </View>
+      <CallFacts call={call} withoutLength />
       {note !== "" && (
         <View className="flex-row items-center gap-1">
           <Icon name="notes" tone="violet" size={15} />
@@ -66,7 +57,7 @@ export function CallRow({ call, day, anonymous }: CallRowProps) {
   const name = numbersOnly && call.number ? null : call.name;
   const who = partyTitle({ name, number: call.number }, useHomeRegion());
   const { icon, tone } = DIRECTIONS[call.direction];
-  const length = call.connected ? stopwatch(call.durationSec) : call.direction === "out" ? "No answer" : null;
+  const length = lengthOf(call);
   const callBack = call.number ? (
     <IconButton icon="call" label={`Call ${who}`} onPress={() => placeCall(call)} />
   ) : (
