@@ -1,14 +1,19 @@
 import { callEngine, callPlacer } from "./calls";
 import { clearEntry, takeDialIntent } from "./dialer";
 import { liveCalls } from "./live-calls";
-import { requestScreen } from "./navigation";
+import { requestedScreen, requestScreen } from "./navigation";
 import { isInForeground, onForeground } from "./phone/foreground";
 import { telecom } from "./phone/telecom";
 import { refreshPhoneAccess } from "./phone-access";
 import { settings } from "./settings";
 import { showFailure } from "./toast";
 
+/** A notification brings the app forward and names its screen in two steps. This leaves time for the second. */
+const LINK_WAIT_MS = 250;
+
 let postCallVisits = 0;
+/** The last line ended in front of the user, so no notification is involved and there is nothing to wait for. */
+let endedInView = false;
 
 /** For each arrival at a post-call screen, however the user got there. */
 export function postCallOpened(callId: string): void {
@@ -20,8 +25,11 @@ async function openPostCallIfDue() {
   const { calls, callScreenShowing, locked } = telecom.getSnapshot();
   if (calls.length > 0 || callScreenShowing || locked || !isInForeground()) return;
   const visitsBefore = postCallVisits;
+  if (!endedInView) await new Promise((resolve) => setTimeout(resolve, LINK_WAIT_MS));
+  // A notification may open another call's note, before or during the take.
+  if (postCallVisits !== visitsBefore) return;
   const callId = await callEngine.takePostCall();
-  // A notification may have opened another call's note in the meantime.
+  endedInView = false;
   if (callId && postCallVisits === visitsBefore) requestScreen(`/post-call/${callId}`);
 }
 
@@ -45,8 +53,12 @@ function catchUp() {
 export async function watchCalls(): Promise<void> {
   telecom.addListener("onJournalAppended", () => void callEngine.drainJournal().catch(showFailure));
   telecom.addListener("onDialIntent", catchUp);
+  requestedScreen.subscribe(({ path }) => path?.startsWith("/post-call/") && postCallVisits++);
   liveCalls.subscribe((snapshot, before) => {
-    if (snapshot.calls.length === 0 && before.calls.length > 0) callPlacer.allowRedial();
+    if (snapshot.calls.length === 0 && before.calls.length > 0) {
+      callPlacer.allowRedial();
+      endedInView = !snapshot.locked && isInForeground();
+    }
     openPostCallIfDue().catch(showFailure);
   });
   settings.store.subscribe((next, before) => {
