@@ -7,6 +7,7 @@ import { compile, MODULES, plainSourcesOf, PLATFORM_IMPORT, read, sourcesOf, tes
 import { emptyFolder, filesUnder, run } from "./support/tools";
 
 const LIBRARY_ROOTS = {
+  "expo.modules.notifications": "node_modules/expo-notifications/android/src/main/java",
   expo: "node_modules/expo-modules-core/android/src/main/java",
   com: "node_modules/react-native/ReactAndroid/src/main/java",
 };
@@ -36,7 +37,7 @@ describe.each(MODULES)("modules/%s", (module) => {
     );
     const missing = imports.filter((name) => {
       const path = name.split(".");
-      const root = LIBRARY_ROOTS[path[0]];
+      const root = Object.entries(LIBRARY_ROOTS).find(([prefix]) => name.startsWith(`${prefix}.`))?.[1];
       if (!root) return false;
       const declaration = new RegExp(`(class|enum|interface|object|fun|val) (<[^(]*> )?([\\w<>]+\\.)?${path.pop()}\\b`);
       return ![".kt", ".java"].some((ending) =>
