@@ -50,10 +50,12 @@ export function createSimulatedReminders(handset: Handset) {
   async function deliver(id: string, label?: string) {
     const button = store.getState().categories.call?.find((candidate) => candidate.label === label);
     const response = { actionIdentifier: button?.id ?? BODY_TAP, notification: asNotification(id) };
+    const started = app;
     app.lastResponse = response;
     await launches.emit();
     await Promise.all([app.listeners.emit(response), button && app.task?.(response)]);
-    if (button?.opensApp ?? true) await handset.openApp();
+    // A process that has died since has no screen to bring to the front.
+    if (app === started && (button?.opensApp ?? true)) await handset.openApp();
   }
 
   handset.onTick(async () => {
