@@ -69,11 +69,16 @@ function continues(action: ReadClause, next: ReadClause, isAdjacent: boolean): b
   if (!next.action)
     return next.role === "fragment" && next.joint !== "none" && !action.due && next.due !== null && next.isListEnd;
   if (next.action.implied)
-    return !action.due && next.role === "fragment" && action.action?.kind === "todo" && !isAdjacent;
+    return (
+      !action.due &&
+      next.role === "fragment" &&
+      action.action?.kind === "todo" &&
+      (!isAdjacent || next.action.topic.includes("and"))
+    );
   if (next.joint !== "and" || !isAdjacent || next.action.owner !== action.action?.owner || (action.due && next.due))
     return false;
   if (action.action.kind === "callback") return next.action.mayBePurpose && !next.due;
-  return (next.action.isSequel || next.action.topic.length === 0) && next.action.kind === action.action.kind;
+  return next.action.isSequel && next.action.kind === action.action.kind;
 }
 
 function lastActionIndex(clauses: ReadClause[]): number {
@@ -116,7 +121,7 @@ function append(text: string, clauses: ReadClause[], next: ReadClause): void {
         ? { ...previous.due, when: { ...previous.due.when, ...next.due.when } }
         : (next.due ?? previous.due);
     clauses.splice(-1, 1, { ...next, start: previous.start, joint: previous.joint, action, due });
-  } else clauses.push(next);
+  } else clauses.push(next.action?.looksBack && !next.due ? { ...next, due: previous?.due ?? null } : next);
 }
 
 /** Whether the clause before leads into this action: a time, a condition, or the same action in other words. */
@@ -124,6 +129,18 @@ function joinsAhead(previous: ReadClause, next: ReadClause): boolean {
   if (previous.action) return repeats(previous, next);
   if (next.action?.looksBack && !next.due && previous.due) return true;
   return (previous.role === "time" || previous.role === "condition") && next.joint !== "stop";
+}
+
+/** A line such as "Tomorrow:" dates the actions listed under it, up to a blank line. */
+function dateUnderHeadings(text: string, clauses: ReadClause[]): ReadClause[] {
+  let heading: ReadClause["due"] = null;
+  return clauses.map((clause, at) => {
+    const gap = text.slice(clauses[at - 1]?.end, clause.start);
+    if (/\n *\n/.test(gap)) heading = null;
+    if (clause.role === "time" && text.charAt(clause.end) === ":") heading = clause.due;
+    if (!heading || !clause.action || clause.due?.when.day || clause.due?.when.minutesAhead) return clause;
+    return { ...clause, due: { ...heading, when: { ...heading.when, ...clause.due?.when } } };
+  });
 }
 
 /** The note's clauses, each with what it says. */
@@ -140,7 +157,7 @@ export function readClauses(note: string): ReadClause[] {
       else append(text, clauses, clause);
     }
   }
-  return clauses;
+  return dateUnderHeadings(text, clauses);
 }
 
 /** The note's clauses, exactly as written. Every action item's source is one of them. */

@@ -11,7 +11,7 @@ export function findActionItems(text: string, context: NoteContext): ActionItem[
   const uses = new Map<string, number>();
   return clauses.flatMap(({ action, due, start, end }) => {
     // Beside a stated action, an undated "wants a quote" is only its background.
-    if (!action || (action.implied && !due && hasStatedAction)) return [];
+    if (!action || (action.implied && (!due || action.faint) && hasStatedAction)) return [];
     const { kind, owner, title } = action;
     const name = `${owner}:${title.toLowerCase()}`;
     const use = (uses.get(name) ?? 0) + 1;

@@ -30,6 +30,7 @@ export interface Action {
   owner: ActionOwner;
   title: string;
   implied: boolean;
+  faint: boolean;
   /** The words that say what it concerns. "Send it over" has none. */
   topic: string[];
   /** After "call Jo and", it would say what the call is for. */
@@ -135,14 +136,18 @@ function actionOf(text: string, { words }: Phrase, intent: Intent, titleWords: W
     owner: intent.owner,
     title: /^(?:Try|Call|Ring|Phone|)$/.test(title) ? "Call back" : title,
     implied: intent.implied ?? false,
+    faint: intent.faint ?? false,
     topic: object
       .map((word) => word.plain)
       .filter((plain) => plain !== verb || intent.implied)
       .filter((plain) => !isSmall(plain)),
     mayBePurpose: PURPOSE_VERBS.has(verb),
-    isSequel: /^(?:\S+ (?:back to )?(?:it|me|us)|(?:send|post|email|drop|get|return) them) /.test(
-      lineOf(words, intent.verb, intent.verb + 4),
-    ),
+    isSequel:
+      (!/^(?:head|go|come)$/.test(verb) &&
+        object.every((word) => isSmall(word.plain) && !/^(?:him|her)$/.test(word.plain))) ||
+      /^(?:\S+ (?:back to )?(?:it|me|us)|(?:send|post|email|drop|get|return) them) /.test(
+        lineOf(words, intent.verb, intent.verb + 4),
+      ),
     looksBack: /(?:^| )(?:then|that day|after that|at that time) (?:$|to |about |and |for )/.test(
       lineOf(words, intent.verb),
     ),
@@ -159,6 +164,7 @@ function read(text: string, carry: Carry): Reading {
     lead: leadOf(words),
     timed: times.some(({ when }) => saysWhen(when)),
     hasDeadline: times.some(({ isDeadline }) => isDeadline),
+    isDue: times.some(({ from }) => plainAt(all, from) === "due"),
     mentionsPast: phrases.some(({ when }) => when.past),
     carry,
   };

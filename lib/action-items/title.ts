@@ -3,7 +3,7 @@ import type { Word } from "./text/words";
 
 const LONGEST_TITLE = 120;
 const LOOSE_END = /^(?:[,:-]|please|thanks|or|the|ok|too|though|as well|urgent|urgently|then)$/;
-const KEPT_AT_END = /^(?:in|on|off|over|through|around)$/;
+const KEPT_AT_END = /^(?:in|on|off|over|through|around|before|after)$/;
 
 function withoutLooseEnd(words: Word[]): Word[] {
   let end = words.length;

@@ -15,7 +15,7 @@ import {
   SUBJECT_PRONOUNS,
   SUBORDINATORS,
 } from "../lexicon/grammar";
-import { DELIVERABLES, NOUN_FOLLOWERS } from "../lexicon/nouns";
+import { DELIVERABLES, NOUN_FOLLOWERS, ROLES } from "../lexicon/nouns";
 import { STATEMENT_TAKERS, STATEMENT_VERBS, UNCHANGING_VERBS } from "../lexicon/verbs";
 import { isPastForm, isStatementVerb, lineOf, looksLikeTime, plainAt, verbClassOf } from "../text/word-classes";
 import type { Word } from "../text/words";
@@ -41,7 +41,7 @@ const FUNCTION_WORDS = [
 
 /** Sayings that look like commands. */
 const IDIOM =
-  /^(?:do not|remind (?:me|myself) |let me |make sure (?:to|i|we) |set a reminder to|do (?:you|they|we|i) |thank (?:you|god|goodness)|see (?:above|below|notes?|previous|email|attached|you|what happens)|go figure|look(?:s| like)|(?:leave|drop) (?:it|him|her|them)(?: alone| for now| there| be| with \w+)? $|let (?:it go|it be|us see)|keep (?:as is|in mind|it as)|take care $|make (?:it|that) |note (?:that|to|he|she|they)|hold (?:off|fire|music|time)|stop (?:calling|ringing|chasing)|close to|open (?:to|until|late|from|on|\d)|clear (?:that|on|about)|call (?:me|us) |come to think|mind you|hang on|get this|give or take|back (?:to|in|on|at|from|$)|work (?:is|from)|run (?:of|down)|chase (?:bank|card|account|mortgage))/;
+  /^(?:do not|remind (?:me|myself) |let (?:me|us) (?!know)|make sure (?:to|i|we) |set a reminder to|do (?:you|they|we|i) |thank (?:you (?!note|card|email|letter|gift)|god|goodness)|see (?:above|below|notes?|previous|email|attached|you|what happens)|go figure|look(?:s| like)|(?:leave|drop) (?:it|him|her|them)(?: alone| for now| there| be| with \w+)? $|let (?:it go|it be|us see)|keep (?:as is|in mind|it as)|take care $|make (?:it|that) |note (?:that|to|he|she|they)|hold (?:off|fire|music|time)|stop (?:calling|ringing|chasing)|close to|open (?:to|until|late|from|on|\d|\w+days|weekends|$)|cut (?:off|out) (?:$|mid|half|after)|update on |read (?:him|her|them) |clear (?:that|on|about)|call (?:me|us) |come to think|mind you|hang on|get this|give or take|back (?:to|in|on|at|from|$)|work (?:is|from)|run (?:of|down)|chase (?:bank|card|account|mortgage))/;
 
 /** Whether a word can be a verb that no list knows, such as "regrout". */
 export function mayBeVerb(plain: string): boolean {
@@ -62,7 +62,17 @@ export function hasPredicate(words: Word[], subject: number): boolean {
       /^(?:and|about|,)$/.test(plain)
     )
       return false;
+    if (plain === "going" && next === "to") return true;
     if (plain === "to" && verbClassOf(next)) return false;
+    // Past an object, what follows a preposition describes something else: "update file with details given".
+    if (
+      PREPOSITIONS.has(plain) &&
+      at > subject + 1 &&
+      !/\d/.test(before) &&
+      !PREPOSITIONS.has(plainAt(words, subject + 1)) &&
+      !STATES.has(plain)
+    )
+      return false;
     if (words[at]?.named || DETERMINERS.has(before) || PREPOSITIONS.has(before)) continue;
     if (STATEMENT_VERBS.has(plain) && !(/^(?:will|costs|works)$/.test(plain) && (!next || PREPOSITIONS.has(next))))
       return true;
@@ -76,8 +86,15 @@ export function hasPredicate(words: Word[], subject: number): boolean {
       /^(?:well|twice|badly)$/.test(next);
     if (isPastForm(plain) && endsThere && !/^(?:needed|required|requested|discussed|promised)$/.test(plain))
       return true;
-    if (STATES.has(plain) && at - subject <= 2 && endsThere && !/^(?:now|all|only)$/.test(plain)) return true;
-    if (plain === "too" || (plain === "not" && at === subject + 1)) return next !== "";
+    if (
+      STATES.has(plain) &&
+      (at - subject <= 2 || /^(?:days|weeks|months)$/.test(before)) &&
+      endsThere &&
+      !/^(?:now|all|only)$/.test(plain)
+    )
+      return true;
+    if (plain === "too" || (plain === "not" && (at === subject + 1 || PARTICLES.has(before))))
+      return next !== "" && !looksLikeTime(next);
   }
   return false;
 }
@@ -89,27 +106,62 @@ function readsAsCommand({ words, lead, timed, mentionsPast, carry }: Phrase): bo
   const hasObject = DETERMINERS.has(next) || OBJECT_PRONOUNS.has(next);
   if (carry === "their promise" && verbClass && /^(?:me|us)$/.test(next)) return true;
   if (carry === "statement" || (IDIOM.test(lineOf(words, lead, lead + 5)) && !(timed && verb === "drop"))) return false;
-  if (UNCHANGING_VERBS.has(verb) && (mentionsPast || (carry === "past" && !timed))) return false;
+  if (
+    UNCHANGING_VERBS.has(verb) &&
+    (mentionsPast ||
+      (!timed && (carry === "past" || / (?:already|while|earlier|on hold|through) /.test(lineOf(words, lead)))))
+  )
+    return false;
+  if (/^(?:(?:1|another) (?:more |last )?|last |final )(?:try|attempt) /.test(lineOf(words, lead, lead + 3)))
+    return timed;
+  if (verb === "have")
+    return (
+      /^have (?:another (?:go|try)|a (?:look|word|chat|go)) /.test(lineOf(words, lead, lead + 3)) ||
+      ((OTHER_PEOPLE.has(next) || words[lead + 1]?.named === true) && verbClassOf(plainAt(words, lead + 2)) !== null)
+    );
   if (!verbClass) {
     const isSureObject =
-      /^(?:the|him|them|his|their|our|my)$/.test(next) || (timed && (hasObject || /^(?:up|out)$/.test(next)));
+      /^(?:the|him|them|it|his|their|our|my)$/.test(next) || (timed && (hasObject || /^(?:up|out)$/.test(next)));
     return (
       isSureObject &&
+      !(words[lead]?.named && ROLES.has(plainAt(words, lead + 2))) &&
       mayBeVerb(verb) &&
       !DELIVERABLES.has(verb) &&
       !hasPredicate(words, lead + 1) &&
-      words.length > lead + (OTHER_PEOPLE.has(next) ? 1 : 2)
+      words.length > lead + (OBJECT_PRONOUNS.has(next) ? 1 : 2)
     );
   }
   if (STATEMENT_VERBS.has(next) && !words[lead + 1]?.named) return false;
-  if (verb === "chase" && (next === "from" || (isPastForm(next) && hasPredicate(words, lead)))) return false;
+  if (isPastForm(next) && !/^(?:get|keep|make)$/.test(verb) && hasPredicate(words.slice(0, lead + 3), lead))
+    return false;
+  if (
+    !hasObject &&
+    !STATEMENT_TAKERS.has(verb) &&
+    !SUBORDINATORS.has(next) &&
+    /^(?:is|was|went|requested|needed|required|booked)$/.test(plainAt(words, lead + 2)) &&
+    (PARTICLES.has(next) || !isPastForm(plainAt(words, lead + 2)))
+  )
+    return false;
+  if (
+    verb === "check" &&
+    (/^(?:for [£$€]|no \d|from |\S+ed (?:$|\d|on |to |last|yesterday)|sent |came |in the mail)/.test(
+      lineOf(words, lead + 1, lead + 4),
+    ) ||
+      (/^#?\d+$/.test(next) && hasPredicate(words, lead)))
+  )
+    return false;
   if (verbClass === "plain" || STATEMENT_TAKERS.has(verb))
     return next !== "" || timed || !/^(?:go|see|look|get|take|make|agree)$/.test(verb);
   if (hasObject && !/^(?:all|this|that)$/.test(next)) return !(verbClass === "rare" && hasPredicate(words, lead + 1));
   if (hasPredicate(words, lead) || (mentionsPast && !timed)) return false;
-  if (NOUN_FOLLOWERS.has(next) && !(timed && verb === "order")) return false;
+  if (NOUN_FOLLOWERS.has(next) && !(timed && /^(?:order|request|hire|source|download)$/.test(verb))) return false;
+  if (next === "and" && !verbClassOf(plainAt(words, lead + 2))) return false;
   if (verbClass === "rare")
-    return (timed && next !== "" && !PREPOSITIONS.has(next) && !/^[\d£$€]/.test(next)) || /^(?:up|out)$/.test(next);
+    return (
+      (timed && next !== "" && !PREPOSITIONS.has(next) && !/^[\d£$€]/.test(next)) ||
+      /^(?:up|out|as)$/.test(next) ||
+      (words[lead + 1]?.named === true && !words[lead]?.named)
+    );
   if (timed) return true;
   const rest = lineOf(words, lead + 1);
   if (

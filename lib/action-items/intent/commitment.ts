@@ -1,5 +1,5 @@
 import { ADVERBS, DETERMINERS, HABITS, NEGATIONS, OTHER_PEOPLE, SUBJECT_PRONOUNS, WRITER } from "../lexicon/grammar";
-import { ARRANGING_FORMS, SENDING_FORMS, STATE_VERBS, SUPPLYING_VERBS } from "../lexicon/verbs";
+import { ARRANGING_FORMS, SENDING_FORMS, STATE_VERBS, STATEMENT_VERBS, SUPPLYING_VERBS } from "../lexicon/verbs";
 import { isPastForm, lineOf, plainAt, verbClassOf } from "../text/word-classes";
 import type { Word } from "../text/words";
 import { mayBeVerb } from "./command";
@@ -12,7 +12,7 @@ type Force = "reminder" | "future" | "reported" | "duty" | "offer" | "assignment
 const MARKERS: [Force, RegExp][] = [
   [
     "reminder",
-    /^(?:remind (?:me|myself)(?: to| i need to)?|(?:set a )?reminder to|(?:do not|must not|never) forget(?: to)?|remember to|note to self|(?:make|be) sure (?:to|i|we)|let me|(?:can|could) (?:i|we|you)|(?:wants?|needs?|asked|asks|asking|like|told|expects) (?:for )?(?:me|us|someone) to|asked (?:if|whether|that) (?:i|we)(?: can| could| would)?|(?:says|said) to|(?:next )?(?:steps?|action) (?:is )?to|to do) /,
+    /^(?:remind (?:me|myself)(?: to| i need to)?|(?:set a )?reminder to|(?:do not|must not|never) (?:let me )?forget(?: to)?|remember to|note to self|(?:make|be) sure (?:to|i|we)|let (?:me|us)(?! know)|(?:can|could) (?:i|we|you)|(?:wants?|needs?|asked|asks|asking|like|told|expects) (?:for )?(?:me|us|someone) to|asked (?:if|whether|that) (?:i|we)(?: can| could| would)?|(?:says|said)(?: to|(?= (?:call|ring|phone|try) ))|(?:next )?(?:steps?|action) (?:is )?to|to do) /,
   ],
   [
     "future",
@@ -21,17 +21,17 @@ const MARKERS: [Force, RegExp][] = [
   ["reported", /^would /],
   [
     "duty",
-    /^(?:(?:needs?|have|has|got|ought|meant|supposed|due|want|hoping|hopes|expects) to|must|should|had better) /,
+    /^(?:(?:needs?|have|has|got|ought|meant|supposed|due|scheduled|booked|expected|want|hoping|hopes|expects) to|must|should|had better) /,
   ],
   ["offer", /^can /],
   ["asked", /^asked (?:\S+ ){1,2}?to /],
   ["assignment", /^to /],
 ];
 const OPENS_MARKER =
-  /^(?:remind|set|reminder|do|must|never|remember|note|make|be|let|can|could|wants?|needs?|ask|like|told|expects|sa|next|step|action|to|will|shall|going|promise|agreed|offered|plan|intend|aim|about|would|ha|got|ought|meant|supposed|due|hop|should)/;
+  /^(?:remind|set|reminder|do|must|never|remember|note|make|be|let|can|could|wants?|needs?|ask|like|told|expects|sa|next|step|action|to|will|shall|going|promise|agreed|offered|plan|intend|aim|about|would|ha|got|ought|meant|supposed|due|scheduled|booked|expected|hop|should)/;
 
 const PROMISED_STATE =
-  /^be (?:in touch|here|there|on site|onsite|round|over|with (?:me|us)|ready|at |out to|back to (?:me|us)|in by|(?!closed|charged|needed|retired|married|tied|finished with|interested|used)\w+(?:ed|ing) |sent|paid|done)/;
+  /^be (?:in touch|here|there|on site|onsite|round|over|with (?:me|us)|ready|at |out to|back to (?:me|us)|in (?:$|by|the post|the mail|our|my)|(?!closed|charged|needed|retired|married|tied|finished with|interested|used)\w+(?:ed|ing) |sent|paid|done)/;
 const EMPTY_PROMISE =
   /^(?:(?:see|take) (?:how|what|it from)|go (?:with|elsewhere|up|down|ahead $)|take (?:about |around |a few |a while|\d|ages|time)|leave it|pass $|do $|do it (?:him|her|them)sel|have (?:a think|to think|to wait)|not |get (?:worse|better|cold|busy)|be (?:travel|work|mov|stay|leav|us|go|driv|fly)\w*ing|shop around|look elsewhere|start (?:at|from) [£$€]|work (?:from|for|fine|$))/;
 const IF_EVER =
@@ -72,7 +72,9 @@ function isTheirsUnspoken({ words, carry }: Phrase, verb: number, subject: numbe
   if (
     kindAt(words, verb) === "followup" ||
     plainAt(words, verb) === "try" ||
-    words.slice(verb + 1, verb + 4).some((word) => OTHER_PEOPLE.has(word.plain))
+    words
+      .slice(verb + 1, verb + 4)
+      .some((word) => OTHER_PEOPLE.has(word.plain) && (word.plain !== "them" || kindAt(words, verb) === "callback"))
   )
     return false;
   return (
@@ -93,13 +95,15 @@ function isRealAction(words: Word[], verb: number, isTheirs: boolean, timed: boo
       (!isTheirs && verbClassOf(plain) !== null) || (timed && /^know /.test(line)) || / let (?:me|us) know /.test(line)
     );
   return plain === "have"
-    ? plainAt(words, verb + 1) !== "been" && (timed || /^have a (?:look|word|chat)/.test(line))
+    ? plainAt(words, verb + 1) !== "been" &&
+        !isPastForm(plainAt(words, verb + 1)) &&
+        (timed || /^have a (?:look|word|chat)/.test(line))
     : verbClassOf(plain) !== null || mayBeVerb(plain);
 }
 
 function readMarked(phrase: Phrase, force: Force, marker: number, afterMarker: number): Intent | null {
   const { words, lead, timed } = phrase;
-  let verb = skipAdverbs(words, afterMarker, 1);
+  let verb = skipAdverbs(words, afterMarker + Number(plainAt(words, afterMarker) === ":"), 1);
   const chained = /^(?:need to|have to|try (?:to|and)|aim to|be able to|remember to|make sure to|go ahead and) /.exec(
     lineOf(words, verb, verb + 4),
   );
@@ -130,7 +134,10 @@ function readMarked(phrase: Phrase, force: Force, marker: number, afterMarker: n
     WRITER.has(subject) ||
     (force === "assignment" && subject === "me") ||
     (isUnspoken &&
-      (force === "duty" ? plainAt(words, marker).slice(-1) !== "s" : !isTheirsUnspoken(phrase, verb, subjectAt)));
+      (force === "duty"
+        ? !plainAt(words, marker).endsWith("s") &&
+          !/^should (?:be|have|arrive|hear|know|land) /.test(lineOf(words, marker, marker + 2))
+        : !isTheirsUnspoken(phrase, verb, subjectAt)));
   if (
     force === "duty" &&
     /^be \w+(?:ed|t|d|ne|n) /.test(lineOf(words, verb, verb + 2)) &&
@@ -139,6 +146,12 @@ function readMarked(phrase: Phrase, force: Force, marker: number, afterMarker: n
   )
     return null;
   if (!isRealAction(words, verb, !isWriter, timed)) return null;
+  const isJourney =
+    plainAt(words, marker) === "going" &&
+    (words[verb]?.named ||
+      (!verbClassOf(plain) && verb === words.length - 1) ||
+      /^(?:work|bed|school|court|market)$/.test(plain));
+  if (isJourney) return null;
   if (force === "reported" && !REPORTING.test(lineOf(words, 0, marker)) && !(isWriter && subject && timed)) return null;
 
   if (plainAt(words, marker) === "due" && !(timed && verbClassOf(plain) && !isPastForm(subject))) return null;
@@ -151,7 +164,7 @@ function readMarked(phrase: Phrase, force: Force, marker: number, afterMarker: n
         (word) =>
           word.named ||
           DETERMINERS.has(word.plain) ||
-          /^(?:i|me|we|he|she|they|and|\w+s|\w+'s|\w{2})$/.test(word.plain) ||
+          /^(?:i|me|we|he|she|they|and|are|\w+s|\w+'s|\w{2})$/.test(word.plain) ||
           mayBeVerb(word.plain),
       );
     const isAdjective =
@@ -160,6 +173,10 @@ function readMarked(phrase: Phrase, force: Force, marker: number, afterMarker: n
       );
     if (
       !isBareSubject ||
+      head.some(
+        (word) =>
+          STATEMENT_VERBS.has(word.plain) && !(/^(?:is|am|are)$/.test(word.plain) && SUBJECT_PRONOUNS.has(subject)),
+      ) ||
       isAdjective ||
       isPastForm(plainAt(words, lead)) ||
       isPastForm(subject) ||
@@ -213,7 +230,7 @@ function readArrangement(phrase: Phrase, verb: number): Intent | null {
   if (
     /^(?:meeting|fitting|booking|filing|shipping|signing|wiring)$/.test(plain) &&
     subjectAt === verb - 1 &&
-    !(head === "" && verb + 1 < words.length)
+    !(head === "" ? verb + 1 < words.length : DETERMINERS.has(plainAt(words, verb + 1)))
   )
     return null;
   const isWriter =
@@ -241,6 +258,12 @@ export function readCommitment(phrase: Phrase): Intent | null {
       (NEGATIONS.has(plain) && /^(?:need|point|reason|longer|going|want|have)$/.test(plainAt(words, at + 1)))
     )
       return null;
+    const isPlannedNow =
+      at === lead &&
+      phrase.timed &&
+      WRITER.has(plain) &&
+      /^(?:send|call|ring|email|phone|chase|follow)$/.test(plainAt(words, at + 1));
+    if (isPlannedNow) return mine(words, at + 1);
     if (plain.endsWith("ing")) {
       const arranged = readArrangement(phrase, at);
       if (arranged) return arranged;

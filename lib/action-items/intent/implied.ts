@@ -1,5 +1,5 @@
 import { DETERMINERS, NEGATIONS, PREPOSITIONS, STATES, SUBJECT_PRONOUNS, WRITER } from "../lexicon/grammar";
-import { APPOINTMENTS, DELIVERABLES } from "../lexicon/nouns";
+import { APPOINTMENTS, DELIVERABLES, MONEY } from "../lexicon/nouns";
 import { isPastForm, isStatementVerb, lineOf, plainAt } from "../text/word-classes";
 import { hasPredicate } from "./command";
 import type { Intent, Phrase } from "./types";
@@ -13,7 +13,7 @@ const WANTS_THING = new RegExp(`(?:^| )${WANTS} (?!to )`);
 const CALL_NOTED =
   /^(?:next )?(?:call back|call|follow up) (?:is )?(?:requested|needed|required|wanted|due|set|booked|scheduled|arranged|agreed) /;
 const NEEDS_DOING =
-  /(?:^| )(?:(?:needs?|wants?|requires?) (?:\S+ ){0,3}?(?!\w*thing|pricing|funding|parking|training|building|morning|evening|ceiling|wedding)\w{2,}ing (?=$|up|out|off|over|back|in|to|for|before|and|at|on|with|again)|(?:(?:needs?|has|have|got) to|must|^(?:\S+ ){1,4}to) (?:be (?:\w+ed|sent|done|paid|made|in|out|back|put|set|written)|go (?:out|in|off|to|back)) |(?:still )?(?:to do|outstanding to send) $)/;
+  /(?:^| )(?:(?:needs?|wants?|requires?) (?:\S+ ){0,3}?(?!\w*thing|pricing|funding|parking|training|building|morning|evening|ceiling|wedding)\w{2,}ing (?=$|up|out|off|over|back|in|to|for|before|and|at|on|with|again)|(?:(?:needs?|has|have|got) to|must|^(?:\S+ ){0,4}to) (?:be (?:\w+ed|sent|done|paid|made|in|out|back|put|set|written)|go(?: out| in| off| to| back|(?= $))) |(?:still )?(?:to do|outstanding to send) $)/;
 const WAITING =
   /(?:^| )(?:waiting (?:on|for|to hear)|awaiting|expect(?:ing)? (?:a|an|the|his|her|their|to hear|\w+ from|payment|delivery)|should hear) /;
 const PROMISED = /(?:^| )(?:promised|promises|owes (?:me|us)) /;
@@ -28,7 +28,7 @@ function indexAfter(pattern: RegExp, line: string): number | null {
 /** "Wants a call back", "callback requested". */
 function readCallRequest({ words, lead }: Phrase, line: string): Intent | null {
   const after = indexAfter(WANTS_CALL, line);
-  if (after === null && !CALL_NOTED.test(line)) return null;
+  if ((after === null && !CALL_NOTED.test(line)) || /expect\w+ .*from (?!me |us )/.test(line)) return null;
   const verb = lead + (after ?? 0);
   const [request = ""] =
     /^(?:\S+ )*?(?:call|ring|phon|follow|chas|rung|contacted)\S* (?:back |up )?(?:is )?(?:requested |needed |required |wanted |due |set |booked |scheduled |arranged |agreed )?/.exec(
@@ -51,14 +51,12 @@ function readWantedThing({ words, lead, hasDeadline }: Phrase, line: string): In
   const thing = words.slice(lead + after, lead + after + 4);
   const end = thing.findIndex((word) => PREPOSITIONS.has(word.plain));
   const isDeliverable = thing.slice(0, end < 0 ? undefined : end).some((word) => DELIVERABLES.has(word.plain));
-  if (
-    / (?:better|lower|cheaper|best|more) /.test(line) ||
-    !(isDeliverable || (hasDeadline && /^(?:need|i need|we need) /.test(line)))
-  )
-    return null;
+  if (/ (?:better|lower|cheaper|best) /.test(line) || !(isDeliverable || hasDeadline)) return null;
   const isOwnNeed = /^(?:(?:i|we) )?(?:still )?need /.test(line);
-  if (isOwnNeed && / from /.test(line))
+  if (isOwnNeed && / (?:from|off) /.test(line))
     return { kind: "followup", owner: "them", verb: lead, titleFrom: lead + after, titleLead: "Get", implied: true };
+  if (!isDeliverable && !isOwnNeed)
+    return { kind: "todo", owner: "me", verb: lead + after, titleFrom: lead, implied: true, faint: true };
   return {
     kind: "todo",
     owner: "me",
@@ -70,10 +68,10 @@ function readWantedThing({ words, lead, hasDeadline }: Phrase, line: string): In
 }
 
 /** "Quote to Jo by Friday", "site visit Tuesday 10am". */
-function readVerbless({ words, lead, timed, hasDeadline }: Phrase): Intent | null {
+function readVerbless({ words, lead, timed, hasDeadline, isDue }: Phrase): Intent | null {
   const rest = words.slice(lead);
   const first = plainAt(words, lead);
-  const isDue = plainAt(words, words.length - 1) === "due";
+
   if (!timed || rest.length === 0 || SUBJECT_PRONOUNS.has(first) || STATES.has(first) || PREPOSITIONS.has(first))
     return null;
   if (
@@ -85,20 +83,25 @@ function readVerbless({ words, lead, timed, hasDeadline }: Phrase): Intent | nul
     )
   )
     return null;
-  if (hasPredicate(isDue ? words.slice(0, -1) : words, lead) || rest.some((word) => SUBJECT_PRONOUNS.has(word.plain)))
-    return null;
+  if (hasPredicate(words, lead) || rest.some((word) => SUBJECT_PRONOUNS.has(word.plain))) return null;
   const line = lineOf(words, lead);
   const item = { kind: "todo", owner: "me", verb: lead, titleFrom: lead, implied: true } as const;
   if (/^(?:\S+ ){1,2}call (?:with |$)/.test(line) && !/^(?:missed|good|great|nice|long|spam|cold)/.test(line))
     return { ...item, kind: "callback" };
   const isDeliverable = rest.some((word) => DELIVERABLES.has(word.plain));
+  if (isDue) return isDeliverable && !rest.some((word) => MONEY.has(word.plain)) ? { ...item, faint: true } : null;
   if (isDeliverable && / (?:from|coming|to follow|to (?:me|us)) /.test(line))
     return { ...item, kind: "followup", owner: "them" };
   if (isDeliverable && (hasDeadline || / (?:to|for|out|over) /.test(line))) return item;
-  if (hasDeadline && !isDue && / (?:to|for) /.test(line) && !/ing /.test(`${first} `)) return item;
+  if (
+    hasDeadline &&
+    rest.length <= 6 &&
+    !/^(?:home|back|out|there|here|free|open|shut|closing|leaving|usually|\d.*)$/.test(first)
+  )
+    return item;
   const head = rest.slice(0, 2).filter((word) => !DETERMINERS.has(word.plain));
   return head.some((word) => APPOINTMENTS.has(word.plain)) && !/^(?:good|great|nice|his|her|their|in|next)$/.test(first)
-    ? item
+    ? { ...item, faint: true }
     : null;
 }
 
@@ -120,9 +123,13 @@ export function readImplied(phrase: Phrase): Intent | null {
     return { ...whole, verb: words.length - 1, kind, owner: "me", implied: !timed };
   }
   const isOwn = WRITER.has(plainAt(words, lead));
+  if (/^(?:(?:i|we) )?(?:still )?owe /.test(line))
+    return { ...whole, kind: / (?:call|ring) /.test(line) ? "callback" : "todo", owner: "me" };
   if (WAITING.test(line) && (isOwn || /^(?:wait|await|expect|should)/.test(line)))
     return { ...whole, kind: "followup", owner: "them", implied: true };
   if (PROMISED.test(line) && !/promised (?:him|her|them) /.test(line)) {
+    if (!isOwn && / owes /.test(line) && words.some((word) => DELIVERABLES.has(word.plain)))
+      return { ...whole, kind: "followup", owner: "them", implied: true };
     return isOwn
       ? { ...whole, kind: "todo", owner: "me" }
       : timed

@@ -4,23 +4,25 @@ import type { Word } from "../text/words";
 import type { ActionKind } from "../types";
 
 const CALLING = [
-  /^(?:call|ring|phone|telephone|dial|redial|bell|buzz|facetime|re-call) (?!off |round |in (?!the |on ))/,
+  /^(?:call|ring|phone|telephone|dial|redial|bell|buzz|facetime|re-call) (?!off |round |in (?!on |\d))/,
   /^give (?:\S+ ){1,4}?(?:an? |another )(?:\S+ )?(?:call|ring|bell|buzz|tinkle|shout|try) /,
   /^(?:return|make|do|owe) (?:\S+ ){0,3}?call /,
   /^(?:retry|try (?:and |to )?(?:calling|ringing|phoning|call|ring|phone|reach|get hold|catch)) /,
   /^(?:get|be|jump|hop) (?:back )?on (?:the phone|a call) /,
   /^(?:get hold of|(?:speak|talk) (?:again|(?:to|with) (?:him|her|them))) /,
   /^(?:speak|talk) $/,
-  /^(?:check|screening|sales|video) call /,
+  /^(?:have another go|(?:have )?(?:1|another|last|final) (?:more |last )?(?:try|attempt)) /,
+  /^(?:check|recheck|prep|review|update|debrief) call /,
   /^get back to (?:him|her|them) $/,
   /^(?:follow up|chase|check in) (?:call |(?:\S+ ){0,4}(?:by phone|with a call|on the phone) )/,
 ];
 
 const CHASING = [
+  /^check $/,
   /^(?:follow (?:\S+ )?up|chase|nudge|ping|touch base|circle back|loop back|reach (?:back )?out|reconnect|revisit|re-?engage|catch up|hassle|prod|poke|bug) /,
   /^check (?:in|back|up|on|again|progress|status|how|(?:if |whether |that )?(?:he|she|they)) /,
   /^check (?:\S+ ){1,4}(?:arrived|received|landed|cleared|paid|came|went|got) /,
-  /^(?:keep (?:on top|an eye|tabs|chasing|in touch)|stay on|see (?:how|where|if (?:he|she|they))|get in touch|get an update) /,
+  /^(?:keep (?:on top|an eye|tabs|chasing|in touch)|stay on|see (?:how|where|if (?:he|she|they))|get in touch|get an update|pick (?:this|it) (?:back up|up again)) /,
   /^remind (?!me |myself )/,
   /^give (?:\S+ ){1,3}a (?:nudge|prod|chase) /,
 ];

@@ -20,6 +20,8 @@ export interface Phrase {
   lead: number;
   timed: boolean;
   hasDeadline: boolean;
+  /** Its time was introduced by "due". */
+  isDue: boolean;
   mentionsPast: boolean;
   carry: Carry;
 }
@@ -34,4 +36,6 @@ export interface Intent {
   titleLead?: string;
   /** Only hinted at, so it gives way to an action that is spelt out. */
   implied?: boolean;
+  /** So faintly hinted at that it gives way even when it has a time. */
+  faint?: boolean;
 }

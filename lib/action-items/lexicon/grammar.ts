@@ -46,7 +46,7 @@ export const HABITS = wordSet("always usually often normally sometimes never rar
 /** What people say or type before they get to the point. */
 export const OPENERS = wordSet(`
   ok okay so right well um uh er erm yeah yes yep oh anyway and but then also plus otherwise else next lastly todo to-do
-  urgent important reminder nb ps basically alright asap later meanwhile afterwards , - : best hmm sooo like
+  urgent important reminder nb ps basically alright asap later meanwhile afterwards , - : best hmm like
 `);
 
 /** Words that make a following verb a noun, as in "a quick call". */
@@ -67,6 +67,7 @@ export const SMALL_TALK = wordSet(`
   thanks sorry happy glad hi hello hey lovely nice good great bad what such quite half twice worth same sounds not
   just only about almost nearly even mostly maybe enjoy love like hate want prefer think hope guess wish forget ignore
   mind beware avoid have feel know understand appreciate suspect doubt reckon believe bless unsure sure out near
+  damn blow darn screw
   apparently despite except including overall today here there yet behind outside inside above below past unlike
 `);
 
@@ -75,5 +76,5 @@ export const CORRECTIONS = wordSet("no wait actually sorry mean make rather scra
 /** Padding around a time or a correction that stands alone. */
 export const TIME_PADDING = wordSet(`
   ok okay so and or but then it that i to at by on for the about around maybe ideally preferably please latest sharp
-  best is if possible poss due deadline say said not oh um er sometime anytime any time prefers needed , - :
+  best is if possible poss due deadline say says said he she they not oh um er sometime anytime any time prefers needed , - :
 `);

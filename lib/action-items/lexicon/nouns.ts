@@ -4,23 +4,37 @@ import { wordSet } from "./word-list";
 export const DELIVERABLES = wordSet(`
   quote quotes quotation estimate invoice invoices proposal contract contracts agreement brochure catalogue catalog
   sample samples receipt statement statements report reports copy copies letter certificate cert drawings plans deck
-  slides pricing price prices costings figures details info information paperwork forms form documents cv resume
+  slides pricing price prices costings figures details info information paperwork forms form documents cv cvs resume resumes estimates proposals contracts
   shortlist references menu proof proofs draft refund replacement referral prescription script refill rx spec specs
   link photos pics tender bid submission application timesheet timesheets summary breakdown itinerary agenda minutes
+  memo notice plan schedule rota roster listing flyer newsletter artwork mockup presentation questionnaire waiver
+  disclosures addendum returns accounts payslips manifest cheque payment deposit numbers comments notes paperwork
   comps valuation feedback offer reply response answer update terms sow nda po pack bundle brief mockups renewal
 `);
 
 /** With a time and nothing else, one of these is somewhere to be. */
 export const APPOINTMENTS = wordSet(`
   visit viewing showing meeting demo survey walkthrough walk-through tasting fitting pickup pick-up collection
-  consult consultation inspection valuation interview
+  zoom consult consultation inspection valuation interview
 `);
 
 /** After a word such as "order" or "phone", these show it to be a noun. */
 export const NOUN_FOLLOWERS = wordSet(`
   of from number no num ref code address id centre center quality log date length duration signal battery history
-  status total value amount fee went lasted
+  query enquiry inquiry size rise status total value amount fee went lasted
 `);
+
+/** "Dave the builder" introduces someone. */
+export const ROLES = wordSet(`
+  plumber builder electrician sparky roofer plasterer joiner carpenter decorator painter tiler gardener cleaner driver
+  manager owner landlord landlady tenant agent buyer seller vendor solicitor lawyer accountant receptionist nurse
+  doctor vet surveyor architect engineer foreman rep boss neighbour neighbor son daughter wife husband new
+`);
+
+/** These fall due on their own, so "payment due Friday" is a fact. */
+export const MONEY = wordSet("payment deposit invoice invoices cheque renewal balance rent");
+
+export const STREETS = wordSet("road rd street st avenue ave lane ln crescent terrace boulevard blvd gardens floor");
 
 export const PHONES = wordSet("mobile cell landline number office line phone home work reception switchboard");
 

@@ -24,6 +24,8 @@ export const SHORTHAND = meaningsOf({
   need: "nd",
   call: "cal cll calll",
   send: "snd",
+  follow: "folow follw flw",
+  quote: "qte",
   check: "chk chek",
   email: "e-mail eml emal",
   text: "txt",

@@ -9,12 +9,22 @@ export const PLAIN_VERBS = wordSet(`
   deliver descale determine diagnose dig disable disconnect discuss dismantle distribute donate double-check draw edit
   enable enrol enroll enquire ensure enter escalate establish evaluate examine expedite explain extend fetch fill
   finalise finalize find finish forward gather generate get give go grab hang identify implement include inform inquire
-  inspect install instruct introduce investigate invite join keep laminate lend let locate lodge look make meet migrate
+  inspect instruct introduce investigate invite join keep laminate lend let locate lodge look make meet migrate
   modify negotiate notarise notarize notify nudge obtain onboard organise organize pay persuade ping prep prepare
   prescribe proofread propose provide publish pull put raise recheck reconcile reconnect redo reduce refer register
   reimburse reinstate remind remove renew replace reschedule research resolve respond restore retrieve revise revisit
   sanitise see seek select sell send serve settle share simplify sort speak submit suggest summarise summarize suspend
   take talk teach tell terminate thank throw tidy translate troubleshoot try tweak uninstall unblock unload unlock
+  bind adapt administer affix anonymise append appraise assist audition automate brainstorm broaden cater clip collar
+  commence commission communicate compose conduct consolidate construct customise customize debug declare decline
+  decorate define demolish deploy deregister describe destroy develop devise deworm dilute discontinue dispose earmark
+  embroider emboss encrypt endorse engage engrave enlarge erect excavate execute expand fasten fertilise fertilize
+  formalise fulfil fulfill fumigate grout halve hem improve incorporate indicate initiate inject insert insulate integrate
+  isolate itemise itemize lengthen liaise loosen lubricate merge mention neuter nominate obtain omit overnight populate
+  postpone preorder pre-order prepay prioritise prioritize procure produce promote pursue qualify quantify reassure
+  rectify redact reinforce reject relay relocate remit render repot rescind resume retain revoke sanitize scrub sew
+  sharpen shorten spay specify sterilise sterilize substitute summon supervise sweep tailor tally terminate transcribe
+  transmit trace unpack unsubscribe vaccinate vacuum vacate widen winterize winterise withhold worm harvest jot
   upload validate verify waive warn withdraw write e-file efile docusign defrost marinate dispense triage
 `);
 
@@ -27,6 +37,8 @@ export const TWO_WAY_VERBS = wordSet(`
   polish pop post print process proof prune purchase push query quote reach read rebook record refill refund release
   remake repair reply request reserve reset return review ring run scan schedule seal set ship shoot shortlist show shred
   sign sms sketch source stop strip supply swap swing switch sync tag text tighten touch track transfer trim turn type
+  install debrief decant discharge dispute exchange expense format frame iron launch listen page patch pester poke prod recap
+  register relist rig scrap shift slot splice split square stick tee tweet unplug void weed
   update upgrade visit void wash whatsapp wire wrap zap bell flick head come pass action dictate redline tow
 `);
 
@@ -68,7 +80,7 @@ export const SUPPLYING_VERBS = wordSet(`
 /** After "call Jo and", these say what the call is for. */
 export const PURPOSE_VERBS = wordSet(`
   ask tell let see check confirm find explain say discuss apologise apologize thank offer give go talk walk get advise
-  arrange remind chase inform book rebook schedule reschedule cancel agree take make sort set request query close
+  arrange remind chase inform book rebook schedule reschedule cancel agree take make sort set request query
 `);
 
 /** These take a whole statement as their object, as in "check it was paid". */

@@ -8,5 +8,6 @@ export function foldCharacters(text: string): string {
     .replace(/[\u2018\u2019\u02bc\u00b4]/g, "'")
     .replace(/[\u2010-\u2013\u2212]/g, "-")
     .replace(/[\t\u00a0\u2000-\u200b\u200e\u200f\u202a-\u202f\u205f\u2060\u3000\ufeff]/g, " ")
+    .replace(/\r\n/g, " \n")
     .replace(/[\r\v\f\u0085\u2028\u2029\u3002]/g, "\n");
 }

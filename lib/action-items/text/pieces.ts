@@ -19,7 +19,7 @@ import {
 import { DELIVERABLES, NOUN_FOLLOWERS } from "../lexicon/nouns";
 import { STATEMENT_TAKERS, STATEMENT_VERBS } from "../lexicon/verbs";
 import { isPastForm, isStatementVerb, lineOf, looksLikeTime, plainAt, verbClassOf } from "./word-classes";
-import { PAUSE, type Word } from "./words";
+import { PAUSE, TICK, type Word } from "./words";
 
 /** What stands between a piece and the one before it. */
 export type Joint = "stop" | "pause" | "and" | "none";
@@ -34,16 +34,17 @@ export interface Piece {
 const MOST_WORDS = 60;
 
 const SURE_COMMAND =
-  /^(?:(?:call|ring|phone) (?:back|him|her|them|again)|follow up|chase|send|resend|touch base|circle back|check (?:in|back)|try (?:again|him|her|them|later|in|at|after|tomorrow|\w+day)|(?:give|let) (?:him|her|them)|make sure) /;
+  /^(?:(?:call|ring|phone) (?:back|right back|straight back|him|her|them|again)|follow up|chase|send|resend|touch base|circle back|check (?:in|back)|try (?:again|him|her|them|later|in|at|after|tomorrow|\w+day)|(?:give|let) (?:him|her|them)|make sure) /;
 const OBLIGATION = /^(?:(?:need|remember|got) to|remind me|do not forget|must|please|no need|do not) /;
 const OWN_WILL = /^will (?:call|ring|phone|try|send|email|text|chase|follow|check|get|let) /;
 const PROMISE_AHEAD = /^(?:\S+ ){1,3}?(?:will|(?:is |are )?going to|promised|said|says|needs|wants|is \w+ing) /;
+const NEW_SUBJECT = /^(?:the|his|her|their|my|our) (?:\S+ ){1,2}(?:will|needs|(?:is|are) \w+ing) /;
 const CORRECTION = /^(?:make|change|scratch) (?:it|that) (?!sure)/;
 
 function isPause(words: Word[], at: number): boolean {
   const plain = plainAt(words, at);
   if (plain === "-") return !(/^\d/.test(plainAt(words, at + 1)) && /^[\d:.]+(?:[ap]m)?$/.test(plainAt(words, at - 1)));
-  return plain === PAUSE || (plain === ":" && plainAt(words, at - 1) !== "about");
+  return plain === PAUSE || (plain === ":" && !/^(?:about|forget|remember)$/.test(plainAt(words, at - 1)));
 }
 
 /** The word before, looking past adverbs, so that "will also send" stays whole. */
@@ -58,6 +59,7 @@ function governsVerb(words: Word[], at: number, sure: boolean): boolean {
   if (OBJECT_PRONOUNS.has(plain))
     return plain === "you" || /^(?:have|had|let|help|make|return|missed)$/.test(plainAt(words, at - 1));
   if (PARTICLES.has(plain)) return !sure && PREPOSITIONS.has(plain);
+  if (plain === "more" || plain === "forget") return true;
   if (plain === "am") return !looksLikeTime(plainAt(words, at - 1));
   return (
     DETERMINERS.has(plain) ||
@@ -66,7 +68,8 @@ function governsVerb(words: Word[], at: number, sure: boolean): boolean {
     NEGATIONS.has(plain) ||
     SUBJECT_PRONOUNS.has(plain) ||
     HABITS.has(plain) ||
-    (DESCRIBERS.has(plain) && !STATES.has(plain)) ||
+    (DESCRIBERS.has(plain) && !(sure && STATES.has(plain))) ||
+    (plain === TICK && words[at]?.shown !== "✅") ||
     CONNECTORS.has(plain) ||
     plain.endsWith("'s") ||
     /^(?:or|who|needs?|wants?|requested|requests|requesting|promised|expects|expecting|awaiting|like|said|says)$/.test(
@@ -90,6 +93,7 @@ function startsRunOnCommand(words: Word[], at: number, from: number): boolean {
   if (
     verbClassOf(before) &&
     !PARTICLES.has(before) &&
+    !isPastForm(before) &&
     (beforeAt === from || plainAt(words, beforeAt - 1) === "to" || HELPING_VERBS.has(plainAt(words, beforeAt - 1)))
   ) {
     if (before !== "answer") return false;
@@ -100,7 +104,15 @@ function startsRunOnCommand(words: Word[], at: number, from: number): boolean {
         !DETERMINERS.has(plainAt(words, beforeAt - 1).replace(/^(?!an?$).*/, ""))) ||
       verb !== "follow"
     );
-  if (!next || STATEMENT_VERBS.has(next) || NOUN_FOLLOWERS.has(next) || isPause(words, at + 1)) return false;
+  if (
+    !next ||
+    NEGATIONS.has(next) ||
+    SUBJECT_PRONOUNS.has(next) ||
+    STATEMENT_VERBS.has(next) ||
+    NOUN_FOLLOWERS.has(next) ||
+    isPause(words, at + 1)
+  )
+    return false;
   const hasObject =
     (DETERMINERS.has(next) && !/^(?:this|that|all|every|each)$/.test(next)) || OBJECT_PRONOUNS.has(next);
   const afterTime =
@@ -122,7 +134,9 @@ function startsRunOnCommand(words: Word[], at: number, from: number): boolean {
   if (afterTime) return true;
   if (/^(?:call|ring)$/.test(verb)) return !/^(?:with|about|to|for|and|out|on)$/.test(next) && !isPastForm(next);
   const opensWithVerb = verbClassOf(plainAt(words, from)) !== null;
-  if (verbClass === "plain") return !opensWithVerb || DELIVERABLES.has(next) || DELIVERABLES.has(before);
+  const hasPluralSubject = /[^s]s$/.test(before) && STATEMENT_TAKERS.has(plainAt(words, beforeAt - 1));
+  if (verbClass === "plain")
+    return (!opensWithVerb && !hasPluralSubject) || DELIVERABLES.has(next) || DELIVERABLES.has(before);
   return (
     /^(?:email|text|book|order|phone|check|update|pick|drop|post)$/.test(verb) &&
     !isPastForm(next) &&
@@ -145,6 +159,17 @@ function startsRunOnStatement(words: Word[], at: number, from: number): boolean 
       looksLikeTime(before) &&
       words.slice(at + 2, at + 9).some((word) => verbClassOf(word.plain) === "plain")
     );
+  if (DETERMINERS.has(plain) && NEW_SUBJECT.test(lineOf(words, at, at + 5))) {
+    return (
+      !governsVerb(words, at - 1, false) &&
+      !verbClassOf(before) &&
+      !STATEMENT_TAKERS.has(before) &&
+      !SUBORDINATORS.has(before) &&
+      !OBJECT_PRONOUNS.has(before) &&
+      at - from > 2 &&
+      !/^(?:tell|remind|let)$/.test(plainAt(words, at - 2))
+    );
+  }
   const afterTime = looksLikeTime(before);
   if (/^(?:need|remember|got|remind|do|must|please|no|will)$/.test(plain)) {
     const beforeAt = wordBefore(words, at, from);
@@ -171,7 +196,7 @@ function joinsClauses(words: Word[], at: number, from: number): boolean {
   while (ADVERBS.has(plainAt(words, next)) || OPENERS.has(plainAt(words, next))) next++;
   const plain = plainAt(words, next);
   const before = plainAt(words, at - 1);
-  if (!plain) return false;
+  if (!plain || (plain === "a" && plainAt(words, next + 1) === "half")) return false;
   if (plainAt(words, at) === "but" || SUBJECT_PRONOUNS.has(plain) || CONDITIONS.has(plain)) return true;
   const ahead = lineOf(words, next, next + 6);
   if (OBLIGATION.test(ahead) || STATEMENT_VERBS.has(plain) || /^in the meantime /.test(ahead)) return true;
@@ -183,7 +208,7 @@ function joinsClauses(words: Word[], at: number, from: number): boolean {
     return (
       looksLikeTime(before) ||
       PROMISE_AHEAD.test(ahead) ||
-      follower === "the" ||
+      (follower === "the" && !words[next]?.named) ||
       (isPastForm(plain) && !DELIVERABLES.has(follower))
     );
   }

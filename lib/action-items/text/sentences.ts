@@ -1,9 +1,16 @@
 import { ABBREVIATIONS, SOFT_ABBREVIATIONS } from "../lexicon/spellings";
 import type { Clause } from "../types";
+import { isStatementVerb, verbClassOf } from "./word-classes";
 
 const STOP = /[\n•◦▪●‣·;…]|[.!?]+|(?:^| )\(?\d\)(?= )/g;
 const LIST_MARK = /^\s*(?:[-*>–—]+\s*|\(?\d{1,2}[.)]\s*(?=[a-z])|[a-e]\)\s+|\[ ?\]\s*)?/i;
 const WEB_ENDING = /^(?:com|co|org|net|io|gov|edu|uk|au|nz|ca|ie|app|dev|ai|pdf|docx?|xlsx?|csv|jpe?g|png|zip)\b/i;
+
+/** Tells "J. Okoro" from "plan B. Send it". */
+function isSurname(word: string | undefined): boolean {
+  if (!word || verbClassOf(word) || isStatementVerb(word)) return false;
+  return !/^(?:he|she|they|we|the|it|need|no|not|if|also)$/.test(word);
+}
 
 function endsSentence(text: string, at: number): boolean {
   const before = /[\w.@/]*$/.exec(text.slice(Math.max(0, at - 12), at))?.[0] ?? "";
@@ -12,8 +19,7 @@ function endsSentence(text: string, at: number): boolean {
   if (ABBREVIATIONS.has(word)) return false;
   if (/^\w/.test(after))
     return /^\w*[a-z]{2}$/.test(word) && /^[a-z]{2,}(?![\w.]*@)/i.test(after) && !WEB_ENDING.test(after);
-  if (/^[A-Z]$/.test(before))
-    return !/^ [A-Z][a-z]/.test(after) || /^ (?:Call|Send|Will|Email|Need|Book|Chase)/.test(after);
+  if (/^[A-Z]$/.test(before)) return !isSurname(/^ ([A-Z][a-z]+)/.exec(after)?.[1]?.toLowerCase());
   return (
     !SOFT_ABBREVIATIONS.has(word) ||
     !(word.endsWith(".m") ? /^ ?(?:[a-z,]|[A-Z]{2,3}\b|\w+day)/ : /^ ?[\d,]/).test(after)

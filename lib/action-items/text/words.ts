@@ -72,6 +72,16 @@ function joinSpokenNumber(words: Word[], text: string): void {
   words.splice(-2, 2, { ...tens, plain, shown: text.slice(tens.start, unit.end), end: unit.end });
 }
 
+/** "Will" and "Chase" are people in "Will to send it" and "ask Will". */
+function isFirstName(words: Word[], at: number): boolean {
+  if (!/^(?:will|chase)$/.test(words[at]?.plain ?? "")) return false;
+  return (
+    /^(?:to|will|is|was|has|said|says|from|needs|wants|called|rang)$/.test(words[at + 1]?.plain ?? "") ||
+    (/^(?:to|with|for|from|ask|call|ring|tell|email|text)$/.test(words[at - 1]?.plain ?? "") &&
+      words[at]?.plain === "will")
+  );
+}
+
 /** Takes text that has been through `foldCharacters`. */
 export function readWords(text: string): Word[] {
   const words: Word[] = [];
@@ -80,5 +90,5 @@ export function readWords(text: string): Word[] {
     addWord(words, token[0], token.index);
     if ((words[words.length - 1]?.plain ?? "") < ":") joinSpokenNumber(words, text);
   }
-  return words;
+  return words.map((word, at) => (word.named && isFirstName(words, at) ? { ...word, plain: "someone" } : word));
 }

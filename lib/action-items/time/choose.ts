@@ -23,6 +23,10 @@ const EMBEDDED_STATEMENT =
   /(?:^| )(?:is|are|was|were|has|had|because|starts|expires|ends|opens|closes|leaves|arrives|sent|since) /;
 const RESCHEDULING = /(?:^| )(?:move|push|change|reschedule|rebook|switch|shift|extend|bring|postpone|moved) /;
 
+/** "Tell her the van is due Monday" has no due time, but "ring when she is back Monday" has. */
+const isInsideStatement = (lead: string) =>
+  EMBEDDED_STATEMENT.test(lead) && !/(?:^| )(?:when|once|after|if) /.test(lead);
+
 const countWords = (text = "") => text.split(" ").length - 1;
 
 /** Adds what `next` says and `first` does not. */
@@ -79,7 +83,7 @@ export function groupMentions(words: Word[], mentions: Mention[]): TimePhrase[] 
       to,
       anchor: mention.from,
       isTopic: isTopic(words, mention, from),
-      isDeadline: /(?:by|before|than|due) /.test(lead ?? ""),
+      isDeadline: /(?:by|before|than|due) /.test(lineOf(words, from, mention.from + 1)),
     });
   }
   return phrases;
@@ -101,7 +105,7 @@ export function chooseDue(words: Word[], phrases: TimePhrase[], verb: number): D
     (phrase) =>
       !phrase.isTopic &&
       saysWhen(phrase.when) &&
-      (phrase.isDeadline || !EMBEDDED_STATEMENT.test(lineOf(words, verb + 1, phrase.from))),
+      (phrase.isDeadline || !isInsideStatement(lineOf(words, verb + 1, phrase.from))),
   );
   const own = usable.filter((phrase) => phrase.to > verb);
   const candidates = own.length > 0 ? own : usable;

@@ -1,5 +1,5 @@
 import { DOUBTFUL_MONTHS, DOUBTFUL_WEEKDAYS, MONTHS, PART_HOURS, WEEKDAYS } from "../lexicon/calendar";
-import { DETERMINERS } from "../lexicon/grammar";
+import { DETERMINERS, PREPOSITIONS } from "../lexicon/grammar";
 import { looksLikeTime, plainAt } from "../text/word-classes";
 import {
   addWorkingDays,
@@ -132,7 +132,11 @@ export const DAY_RULES: TimeRule[] = [
     pattern: `(${WEEKDAY}) after next`,
     read: ([name]) => ({ day: (today) => inNextWeek(today, indexIn(WEEKDAYS, name)) + 7 }),
   },
-  { pattern: `(?:(this|next|coming) )?(?:coming )?(${WEEKDAY})( week(?! after))?`, read: weekday },
+  { pattern: `(?:(this|next|the coming|this coming) )?(${WEEKDAY})( week(?! after))?`, read: weekday },
+  {
+    pattern: `before (tomorrow|${WEEKDAY})'s(?: [a-z]+)?`,
+    read: ([name], around) => (name === "tomorrow" ? inDays(1) : weekday(["before", name], around)),
+  },
   { pattern: "(?:the )?week after next", read: () => inDays(14) },
   {
     pattern: `(?:the )?(${EDGE}) (?:of )?(?:the )?(this |next )?week`,
@@ -142,7 +146,7 @@ export const DAY_RULES: TimeRule[] = [
     },
   },
   {
-    pattern: "eow|this week|before the weekend|later in the week",
+    pattern: "eow|this week|(?:by|before) the weekend|later in the week",
     read: () => ({ day: (today) => onOrAfter(today, FRIDAY) }),
   },
   { pattern: "next week", read: () => ({ ...inDays(7), nextWeek: true }) },
@@ -172,7 +176,11 @@ export const DAY_RULES: TimeRule[] = [
     pattern: `(in |within |after |give it )?(?:about |around |another |the next )?(${COUNT})(?:(?:-| - | or | to )\\d+)? ?((?:working|business) days?|days?|d|weeks?|wks?|w|fortnight|months?|mo|mths?|years?)(?:'s)?( time| from now)?`,
     read: ([lead, count, unit = "", tail], around) => {
       const isBareOffset =
-        standsAlone(around) && /^(?:up|back|again|chase|call|recheck|review|recall|him|her|them)$/.test(around.before);
+        standsAlone(around) &&
+        (/^(?:up|back|again|chase|call|recheck|review|recall|him|her|them)$/.test(around.before) ||
+          (/^(?:follow|chase|call|ring)$/.test(plainAt(around.words, 0)) &&
+            !PREPOSITIONS.has(around.before) &&
+            !DETERMINERS.has(around.before)));
       return lead || tail || isBareOffset ? offsetBy(countOf(count), unit) : null;
     },
   },

@@ -8,8 +8,9 @@ import {
   SUBJECT_PRONOUNS,
   SUBORDINATORS,
 } from "../lexicon/grammar";
-import { PRICE_WORDS } from "../lexicon/nouns";
-import { looksLikeTime, plainAt } from "../text/word-classes";
+import { PRICE_WORDS, STREETS } from "../lexicon/nouns";
+import { STATEMENT_VERBS } from "../lexicon/verbs";
+import { lineOf, looksLikeTime, plainAt, verbClassOf } from "../text/word-classes";
 import type { Surroundings } from "./types";
 
 const WORD_LISTS = [
@@ -25,8 +26,15 @@ const WORD_LISTS = [
 ];
 
 /** A number is a time only if it counts nothing: "at 4 about the roof", but not "at 4 Elm Road" or "at 4 per metre". */
-export function standsAlone({ after }: Surroundings): boolean {
+export function standsAlone({ words, from, to, after }: Surroundings): boolean {
+  if (!PREPOSITIONS.has(after) && words.slice(to, to + 3).some((word) => STREETS.has(word.plain))) return false;
   if (/^(?:per|of|each|a|an|days?|weeks?|months?|hours?|minutes|year)$/.test(after)) return false;
+  const isAfterCall = /(?:back|again|day|tomorrow|tonight) (?:at|by|after|before|around) $/.test(
+    lineOf(words, from - 2, from),
+  );
+  if (isAfterCall && !/^\d|[^s]s$/.test(after)) return true;
+  if (verbClassOf(after) === "plain" || STATEMENT_VERBS.has(after) || /^(?:call|ring|either|\w{3,}ly)$/.test(after))
+    return true;
   return (
     /^(?:|[,:-]|or|ish|next|not|latest|instead|ok|thanks|local|new)$/.test(after) ||
     (looksLikeTime(after) && !/^\d+$/.test(after)) ||

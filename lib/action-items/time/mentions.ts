@@ -38,7 +38,7 @@ function mentionAt(words: Word[], from: number, rules: CompiledRule[], earlier: 
       to,
       before,
       after: plainAt(words, to),
-      followsTime: lastEnd === from || (lastEnd === from - 1 && /^[,-]$/.test(before)),
+      followsTime: lastEnd === from || (lastEnd === from - 1 && /^(?:[,-]|about|say|approx)$/.test(before)),
       clockSeen: earlier.some((mention) => mention.when.clock),
     });
     if (when) return { when, from, to };
