@@ -1,7 +1,7 @@
 import type { EngineContext } from "@/lib/context";
 import type { SettingsStore } from "@/lib/settings/store";
 
-import { TEST_ID } from "./ids";
+import { alertId, TEST_ID } from "./ids";
 import { isBlocked, planReminders } from "./plan";
 import { readDueTasks, readProgress, saveProgress } from "./progress";
 import type { Problem, ReminderPhone } from "./types";
@@ -63,15 +63,18 @@ export function createReconciler({ db, now, region, phone, settings, inCall }: R
     // After the showing: an overdue entry in the list is the only proof that its alarm never rang.
     for (const id of listed) if (!wanted.has(id) || showing.has(id)) await phone.disarm(id);
     for (const id of armed.keys()) if (!wanted.has(id) || !listed.has(id)) armed.delete(id);
+    const justArmed = new Set<string>();
     for (const alert of plan.alarms) {
       const content = JSON.stringify(alert);
-      if (armed.get(alert.id) !== content) await phone.arm(alert);
+      if (armed.get(alert.id) === content) continue;
+      await phone.arm(alert);
       armed.set(alert.id, content);
+      if (!shown.has(alert.id)) justArmed.add(alert.id);
     }
 
-    // Android ignores an alarm whose time passed while this step ran.
+    // Android ignores an alarm whose time passed before this step had set it.
     const overtaken = plan.progress.filter(
-      (row) => row.stage !== "answered" && row.dueAt > startedAt && row.dueAt <= now(),
+      ({ taskId: id, dueAt }) => justArmed.has(alertId({ id, dueAt }, "first")) && dueAt <= now(),
     );
     for (const row of overtaken) row.stage = "waiting";
     await saveProgress(db, { due, before, after: plan.progress, now: startedAt });

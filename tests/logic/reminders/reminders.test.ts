@@ -125,6 +125,15 @@ describe("answering", () => {
     expect(await rig.rows()).toMatchObject([{ status: "open" }]);
   });
 
+  test("one that rings while a pass is under way, and is swiped away, does not ring again", async () => {
+    const { rig } = await ringing({ priority: "normal" });
+    await rig.press("Snooze 10 min");
+    await rig.handset.advance(10 * MINUTE);
+    rig.handset.shade.clear();
+    await rig.open();
+    expect(ringMinutes(rig)).toEqual([2, 12]);
+  });
+
   test("the body opens the person, or the task when it has none", async () => {
     const { rig, task } = await ringing();
     await rig.press();
