@@ -39,6 +39,8 @@ export function createReconciler({ db, now, region, phone, settings, inCall }: R
     const listed = new Set(await phone.listed());
     const shown = new Set(await phone.shown());
     const [due, before] = [await readDueTasks(db), await readProgress(db)];
+    // For one that fell due during these reads, they cannot say whether it rang.
+    if (due.some(({ dueAt }) => dueAt > startedAt && dueAt <= now())) return run();
     const plan = planReminders({
       now: startedAt,
       tasks: due,

@@ -213,9 +213,9 @@ describe("Android's faults", () => {
     const rest = Array.from({ length: 999 }, (_, n) => ({ ...first, id: `task-${n}`, dueAt: rig.in(n + 2) }));
     await rig.db.insert(tasks).values(rest);
     await rig.settle();
-    for (let round = 0; round < 50; round++) {
+    for (let round = 0; round < 84; round++) {
       expect(rig.alarms().length).toBeLessThan(450);
-      await rig.handset.advance(20 * MINUTE);
+      await rig.handset.advance(12 * MINUTE);
       expect(rig.shade().length).toBeLessThan(50);
       await rig.settle();
     }
