@@ -79,7 +79,7 @@ function PromiseCard({ task, dueAt, className }: { task: NamedTask; dueAt: Date;
       <View className="flex-row gap-3">
         {number && (
           <Button
-            label="Call"
+            label="Call now"
             icon="call"
             tone="success"
             className="flex-1"
