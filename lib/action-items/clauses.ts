@@ -10,6 +10,8 @@ import type { Clause } from "./types";
 
 export interface ReadClause extends Piece {
   carry: Carry;
+  /** How many times it has been read again with a piece added. */
+  rereads: number;
   isListEnd: boolean;
   action: Reading["action"];
   role: Reading["role"];
@@ -18,8 +20,9 @@ export interface ReadClause extends Piece {
   due: Reading["due"];
 }
 
-/** Pieces are joined up to this many characters, which bounds how often any word is read again. */
+/** Pieces are joined only this far, which bounds how often any word is read again. */
 const LONGEST_JOINED = 240;
+const MOST_REREADS = 4;
 
 const sentencePieces = createCache<{ pieces: Piece[]; isForeign: boolean }>();
 
@@ -39,6 +42,7 @@ function readPiece(text: string, piece: Piece, carry: Carry): ReadClause {
     end,
     joint,
     carry,
+    rereads: 0,
     action,
     role,
     lends,
@@ -95,13 +99,13 @@ function append(text: string, clauses: ReadClause[], next: ReadClause): void {
   const previous = clauses[clauses.length - 1];
   const actionAt = lastActionIndex(clauses);
   const open = clauses[actionAt];
-  const fits = (first: ReadClause) => next.end - first.start <= LONGEST_JOINED;
+  const fits = (first: ReadClause) => next.end - first.start <= LONGEST_JOINED && first.rereads < MOST_REREADS;
   const opensHeading =
     next.role === "time" && next.joint === "stop" && /^\s*:/.test(text.slice(next.end, next.end + 2));
 
   if (open && fits(open) && !opensHeading && continues(open, next, open === previous)) {
     const whole = readPiece(text, { ...open, end: next.end }, open.carry);
-    clauses.splice(actionAt, Infinity, { ...whole, action: whole.action ?? open.action });
+    clauses.splice(actionAt, Infinity, { ...whole, action: whole.action ?? open.action, rereads: open.rereads + 1 });
   } else if (
     open &&
     open === previous &&

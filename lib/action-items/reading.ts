@@ -134,7 +134,7 @@ function actionOf(text: string, { words }: Phrase, intent: Intent, titleWords: W
   return {
     kind: intent.kind,
     owner: intent.owner,
-    title: /^(?:Try|Call|Ring|Phone|)$/.test(title) ? "Call back" : title,
+    title: /^(?:(?:Try|Call|Ring|Phone)(?: after that| that day| at that time)?|)$/.test(title) ? "Call back" : title,
     implied: intent.implied ?? false,
     faint: intent.faint ?? false,
     topic: object

@@ -123,8 +123,9 @@ function readMarked(phrase: Phrase, force: Force, marker: number, afterMarker: n
       /^(?:remind|do not forget)/.test(lineOf(words, marker, marker + 3)) &&
       !NEGATIONS.has(plain) &&
       !SUBJECT_PRONOUNS.has(plain);
-    if (isRealAction(words, verb, false, timed) && (verbClassOf(plain) || plainAt(words, afterMarker - 1) === "to"))
-      return mine(words, verb);
+    const followsTo = plainAt(words, afterMarker - 1) === "to";
+    if (isBareThing && followsTo) return mine(words, verb);
+    if (isRealAction(words, verb, false, timed) && (verbClassOf(plain) || followsTo)) return mine(words, verb);
     return isBareThing && plain !== "that" ? { ...mine(words, verb), titleLead: "Remember" } : null;
   }
   if (force === "asked") return SUPPLYING_VERBS.has(plain) ? { ...theirs(phrase, verb, lead), implied: true } : null;

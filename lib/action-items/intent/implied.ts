@@ -7,7 +7,7 @@ import type { Intent, Phrase } from "./types";
 const WANTS =
   "(?:wants?|would like|needs?|asked for|asks for|asking for|requested|requests|requesting|expects|is expecting|expecting|after|owe (?:him|her|them)|promised (?:him|her|them))";
 const WANTS_CALL = new RegExp(
-  `(?:^| )${WANTS} (?:an? |another )?(?:quick |phone |urgent )?(?=(?:call|ring|calling|ringing|phoning|follow up|following up|chasing|to be (?:called|rung|phoned|contacted)) )`,
+  `(?:^| )${WANTS} (?:an? |another )?(?:quick |phone |urgent |return )?(?=(?:call|ring|calling|ringing|phoning|follow up|following up|chasing|to be (?:called|rung|phoned|contacted)) )`,
 );
 const WANTS_THING = new RegExp(`(?:^| )${WANTS} (?!to )`);
 const CALL_NOTED =

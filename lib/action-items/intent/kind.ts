@@ -6,6 +6,7 @@ import type { ActionKind } from "../types";
 const CALLING = [
   /^(?:call|ring|phone|telephone|dial|redial|bell|buzz|facetime|re-call) (?!off |round |in (?!on |\d))/,
   /^give (?:\S+ ){1,4}?(?:an? |another )(?:\S+ )?(?:call|ring|bell|buzz|tinkle|shout|try) /,
+  /^give it (?:another|1 more) go /,
   /^(?:return|make|do|owe) (?:\S+ ){0,3}?call /,
   /^(?:retry|try (?:and |to )?(?:calling|ringing|phoning|call|ring|phone|reach|get hold|catch)) /,
   /^(?:get|be|jump|hop) (?:back )?on (?:the phone|a call) /,
@@ -22,7 +23,7 @@ const CHASING = [
   /^(?:follow (?:\S+ )?up|chase|nudge|ping|touch base|circle back|loop back|reach (?:back )?out|reconnect|revisit|re-?engage|catch up|hassle|prod|poke|bug) /,
   /^check (?:in|back|up|on|again|progress|status|how|(?:if |whether |that )?(?:he|she|they)) /,
   /^check (?:\S+ ){1,4}(?:arrived|received|landed|cleared|paid|came|went|got) /,
-  /^(?:keep (?:on top|an eye|tabs|chasing|in touch)|stay on|see (?:how|where|if (?:he|she|they))|get in touch|get an update|pick (?:this|it) (?:back up|up again)) /,
+  /^(?:keep (?:on top|after|on at|an eye|tabs|chasing|in touch)|stay on|see (?:how|where|if (?:he|she|they))|get in touch|get an update|pick (?:this|it) (?:back up|up again)) /,
   /^remind (?!me |myself )/,
   /^give (?:\S+ ){1,3}a (?:nudge|prod|chase) /,
 ];

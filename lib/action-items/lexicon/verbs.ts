@@ -25,7 +25,7 @@ export const PLAIN_VERBS = wordSet(`
   rectify redact reinforce reject relay relocate remit render repot rescind resume retain revoke sanitize scrub sew
   sharpen shorten spay specify sterilise sterilize substitute summon supervise sweep tailor tally terminate transcribe
   transmit trace unpack unsubscribe vaccinate vacuum vacate widen winterize winterise withhold worm harvest jot
-  upload validate verify waive warn withdraw write e-file efile docusign defrost marinate dispense triage
+  comp hop jump upload validate verify waive warn withdraw write e-file efile docusign defrost marinate dispense triage
 `);
 
 /** Verbs that are nouns too: "quote Jo" is a command, and "quote accepted" is not. */
@@ -71,6 +71,9 @@ export const ARRANGING_FORMS = wordSet(`
 export const SENDING_FORMS = wordSet(`
   sending resending emailing texting posting mailing faxing forwarding uploading whatsapping messaging couriering
 `);
+
+/** After one of these, "by" means a visit and sets no deadline. */
+export const VISITING = /^(?:swing|stop|pop|drop|come|coming)/;
 
 /** What somebody can be asked to do for the writer. */
 export const SUPPLYING_VERBS = wordSet(`

@@ -2,6 +2,7 @@ import {
   ADVERBS,
   CONDITIONS,
   CONNECTORS,
+  CORRECTIONS,
   DESCRIBERS,
   DETERMINERS,
   HABITS,
@@ -44,6 +45,7 @@ const CORRECTION = /^(?:make|change|scratch) (?:it|that) (?!sure)/;
 function isPause(words: Word[], at: number): boolean {
   const plain = plainAt(words, at);
   if (plain === "-") return !(/^\d/.test(plainAt(words, at + 1)) && /^[\d:.]+(?:[ap]m)?$/.test(plainAt(words, at - 1)));
+  if (CORRECTIONS.has(plainAt(words, at - 1)) && /^\d[\d:.]*$/.test(plainAt(words, at + 1))) return false;
   return plain === PAUSE || (plain === ":" && !/^(?:about|forget|remember)$/.test(plainAt(words, at - 1)));
 }
 
@@ -59,6 +61,7 @@ function governsVerb(words: Word[], at: number, sure: boolean): boolean {
   if (OBJECT_PRONOUNS.has(plain))
     return plain === "you" || /^(?:have|had|let|help|make|return|missed)$/.test(plainAt(words, at - 1));
   if (PARTICLES.has(plain)) return !sure && PREPOSITIONS.has(plain);
+  if (verbClassOf(plain) && /^an?$/.test(plainAt(words, at - 1)) && !sure) return true;
   if (plain === "more" || plain === "forget") return true;
   if (plain === "am") return !looksLikeTime(plainAt(words, at - 1));
   return (

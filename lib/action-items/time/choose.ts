@@ -1,5 +1,6 @@
 import { CORRECTIONS, DETERMINERS } from "../lexicon/grammar";
 import { APPOINTMENTS, EVENING_WORDS } from "../lexicon/nouns";
+import { VISITING } from "../lexicon/verbs";
 import { lineOf, plainAt } from "../text/word-classes";
 import type { Word } from "../text/words";
 import { inNextWeek } from "./calendar";
@@ -15,7 +16,7 @@ export interface TimePhrase extends Mention {
 }
 
 const LEAD_IN =
-  /(?:^| )((?:(?:no later than|not before|not until|on or before|some ?time|any ?time|due|by|on|at|before|after|around|approx|until|between|for|over|early|late|just|ideally|maybe|say|w\/c|week of|at about|the) )+)$/;
+  /(?:^| )((?:(?:no later than|not before|not until|on or before|some ?time|any ?time|due|by|on|at|before|after|around|approx|until|between|for|over(?= (?:the )?$)|early|late|just|ideally|maybe|say|w\/c|week of|at about|the) )+)$/;
 const TRAILER = /^(?:sharp|at the latest|latest|or so|ish|on the dot|onwards|instead) /;
 const BRIDGE =
   /^(?:(?:[,-]|at|on|by|around|about|before|after|between|from|the|of|say|early|just|sometime|anytime) )*$/;
@@ -25,7 +26,7 @@ const RESCHEDULING = /(?:^| )(?:move|push|change|reschedule|rebook|switch|shift|
 
 /** "Tell her the van is due Monday" has no due time, but "ring when she is back Monday" has. */
 const isInsideStatement = (lead: string) =>
-  EMBEDDED_STATEMENT.test(lead) && !/(?:^| )(?:when|once|after|if) /.test(lead);
+  EMBEDDED_STATEMENT.test(lead) && !/(?:^| )(?:when|once|after|if|how) /.test(lead);
 
 const countWords = (text = "") => text.split(" ").length - 1;
 
@@ -73,9 +74,7 @@ export function groupMentions(words: Word[], mentions: Mention[]): TimePhrase[] 
       }
     }
     const lead = LEAD_IN.exec(lineOf(words, Math.max(last?.to ?? 0, mention.from - 5), mention.from))?.[1];
-    const isVisit =
-      lead?.startsWith("by ") &&
-      /^(?:swing|stop|pop|drop|come)/.test(plainAt(words, mention.from - countWords(lead) - 1));
+    const isVisit = lead?.startsWith("by ") && VISITING.test(plainAt(words, mention.from - countWords(lead) - 1));
     const from = mention.from - countWords(lead) + Number(isVisit ?? false);
     phrases.push({
       when: mention.when,

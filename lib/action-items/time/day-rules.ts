@@ -142,7 +142,9 @@ export const DAY_RULES: TimeRule[] = [
     pattern: `(?:the )?(${EDGE}) (?:of )?(?:the )?(this |next )?week`,
     read: ([edge, which]) => {
       const index = atEdge(edge, MONDAY, WEDNESDAY, FRIDAY);
-      return { day: (today) => (which === "next " ? inNextWeek(today, index) : onOrAfter(today, index)) };
+      return which === "next "
+        ? { day: (today) => inNextWeek(today, index), nextWeek: true }
+        : { day: (today) => onOrAfter(today, index) };
     },
   },
   {
