@@ -6,6 +6,7 @@ import { CallChrome } from "@/components/calls/call-chrome";
 import { PostCallWarmUp } from "@/components/post-call/post-call-warm-up";
 import { RootProviders } from "@/components/root-providers";
 import { screenLayout } from "@/components/ui/screen-boundary";
+import { useKeypadIsUp } from "@/hooks/use-keypad-is-up";
 import { useRequestedScreen } from "@/hooks/use-requested-screen";
 import { useSettingsLoaded } from "@/hooks/use-settings";
 import { useNeutrals } from "@/hooks/use-theme";
@@ -16,7 +17,8 @@ export const unstable_settings = { anchor: "(tabs)" };
 
 function Screens() {
   const { page } = useNeutrals();
-  useEffect(() => void startApp(), []);
+  const keypadIsUp = useKeypadIsUp();
+  useEffect(() => void (keypadIsUp && startApp()), [keypadIsUp]);
   useRequestedScreen();
   return (
     <CallChrome>
@@ -24,7 +26,7 @@ function Screens() {
         screenLayout={screenLayout}
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }}
       />
-      <PostCallWarmUp />
+      {keypadIsUp && <PostCallWarmUp />}
     </CallChrome>
   );
 }

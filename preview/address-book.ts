@@ -94,7 +94,8 @@ export function createSimulatedAddressBook({ keep, permissions, region, onPower,
     const key = numberKeyOf(number, region);
     if (!key) return null;
     const isSame = (phone: string) =>
-      (/[^\d\s()+.-]/.test(phone) || phone.endsWith(key.slice(-1))) && numberKeyOf(phone, region) === key;
+      (/[^\d\s()+.-]/.test(phone) || phone.replace(/\D/g, "").endsWith(key.slice(-4))) &&
+      numberKeyOf(phone, region) === key;
     const contact = store.getState().contacts.find(({ phones }) => phones?.some(isSame));
     return contact && { name: displayNameOf(contact) ?? number, photoUri: contact.photoUri };
   }

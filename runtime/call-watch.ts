@@ -28,7 +28,7 @@ async function openPostCallIfDue() {
   if (!endedInView) await new Promise((resolve) => setTimeout(resolve, LINK_WAIT_MS));
   // A notification may open another call's note, before or during the take.
   if (postCallVisits !== visitsBefore) return;
-  const callId = await callEngine.takePostCall();
+  const callId = (endedInView && (await callEngine.peekPostCall())) || (await callEngine.takePostCall());
   endedInView = false;
   if (callId && postCallVisits === visitsBefore) requestScreen(`/post-call/${callId}`);
 }

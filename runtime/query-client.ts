@@ -1,7 +1,5 @@
 import { QueryClient, type Query } from "@tanstack/query-core";
 
-import { db } from "./context";
-
 declare module "@tanstack/query-core" {
   interface Register {
     queryMeta: { tables: string[] };
@@ -16,8 +14,8 @@ export const queryClient = new QueryClient({
   },
 });
 
-db.onChange((written) => {
+export function rereadAfterWrite(written: ReadonlySet<string>): void {
   const predicate = (query: Query) => query.meta?.tables.some((table) => written.has(table)) ?? false;
   // Invalidating alone would let a first read, begun before the write, stand.
   void queryClient.cancelQueries({ predicate }).then(() => queryClient.invalidateQueries({ predicate }));
-});
+}

@@ -1,3 +1,5 @@
+import { pause } from "@/lib/pause";
+
 import { watchCalls } from "./call-watch";
 import { startContacts } from "./contacts";
 import { watchNotes } from "./note-engine";
@@ -30,5 +32,6 @@ export async function startApp(): Promise<void> {
     } catch (error) {
       showFailure(error);
     }
+    await pause();
   }
 }

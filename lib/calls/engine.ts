@@ -86,6 +86,9 @@ export function createCallEngine({ db, now, region, settings, telecom }: CallEng
         return now().getTime() - due.endedAt <= POST_CALL_FRESH_MS ? due.callId : null;
       }),
 
+    /** The same for a call that has ended this moment, without waiting for its record to reach the disk. */
+    peekPostCall: async () => (await telecom.readJournal()).findLast((call) => call.wantsWriteUp)?.id,
+
     /** The user has opened a post-call screen themselves, so no call that has ended by now should cover it. */
     skipPostCall: () =>
       enqueue(async () => {
