@@ -83,11 +83,17 @@ export function createCallEngine({ db, now, region, settings, telecom }: CallEng
         const due = settings.get().postCallDue;
         if (!due || telecom.getSnapshot().calls.length > 0) return null;
         await forgetPostCallDue();
+        if (due.callId === settings.get().postCallPeeked) return null;
         return now().getTime() - due.endedAt <= POST_CALL_FRESH_MS ? due.callId : null;
       }),
 
     /** The same for a call that has ended this moment, without waiting for its record to reach the disk. */
-    peekPostCall: async () => (await telecom.readJournal()).findLast((call) => call.wantsWriteUp)?.id,
+    async peekPostCall() {
+      const callId = (await telecom.readJournal()).findLast((call) => call.wantsWriteUp)?.id;
+      if (!callId || callId === settings.get().postCallPeeked) return null;
+      await settings.update({ postCallPeeked: callId });
+      return callId;
+    },
 
     /** The user has opened a post-call screen themselves, so no call that has ended by now should cover it. */
     skipPostCall: () =>

@@ -21,6 +21,8 @@ export const settingsSchema = z.object({
   simRegion: z.catch(z.nullable(z.string()), null),
   /** The call whose post-call screen has yet to open. */
   postCallDue: z.catch(z.nullable(z.object({ callId: z.string(), endedAt: z.number() })), null),
+  /** The call whose post-call screen opened before its record was stored, and so must not open again. */
+  postCallPeeked: z.catch(z.nullable(z.string()), null),
   /** The number last handed to another phone app, until its note is written or turned down. */
   handedOffNumber: z.catch(z.nullable(z.string()), null),
 

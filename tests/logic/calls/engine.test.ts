@@ -122,6 +122,15 @@ describe("the system log", () => {
 });
 
 describe("the post-call screen", () => {
+  test("opens before the record is stored, and not again after a kill", async () => {
+    const { engine, launch, talk, records } = await callRig();
+    const id = await talk(MARA);
+    expect(await engine.peekPostCall()).toBe(id);
+    expect(await engine.peekPostCall()).toBeNull();
+    expect(await (await launch()).engine.takePostCall()).toBeNull();
+    expect(await records()).toMatchObject([{ id, awaitsWriteUp: true }]);
+  });
+
   test("is due once, and still after a kill", async () => {
     const { engine, launch, talk } = await callRig();
     const id = await talk(MARA);
