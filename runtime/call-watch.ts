@@ -38,6 +38,10 @@ function mirrorHaptics() {
   telecom.setHapticPreferences({ level: hapticLevel, ...hapticEvents }).catch(showFailure);
 }
 
+function mirrorSimChoice() {
+  telecom.setAsksForSim(settings.get().defaultSim === "ask").catch(showFailure);
+}
+
 function afterErase() {
   clearEntry();
   callPlacer.store.setState({ nextLabelIds: [] });
@@ -63,6 +67,7 @@ export async function watchCalls(): Promise<void> {
   });
   settings.store.subscribe((next, before) => {
     if (next.hapticLevel !== before.hapticLevel || next.hapticEvents !== before.hapticEvents) mirrorHaptics();
+    if (next.defaultSim !== before.defaultSim) mirrorSimChoice();
     if (before.historyStartsAt !== null && next.historyStartsAt !== before.historyStartsAt) afterErase();
     if (next.simRegion === null && before.simRegion !== null) refreshPhoneAccess().catch(showFailure);
   });
@@ -71,5 +76,6 @@ export async function watchCalls(): Promise<void> {
     catchUp();
   });
   mirrorHaptics();
+  mirrorSimChoice();
   await refreshPhoneAccess().finally(catchUp);
 }

@@ -65,7 +65,8 @@ export function createSimulatedTelecom(handset: Handset, lookUp: CallerLookup = 
     if (action !== "Call back") return openApp(`/calls/${callId}${action ? "?remind=1" : ""}`);
     const missed = store.getState().systemLog.find((call) => call.id === callId);
     await handset.setLocked(false);
-    if (missed?.number) await dialling.dial(missed.number, missed.simSlot, {});
+    // A phone asks in a dialog of Android's. Here the call screen does.
+    if (missed?.number) await dialling.dial(missed.number, store.getState().asksForSim ? null : missed.simSlot, {});
   });
 
   const connect = (): TelecomModule => ({
@@ -99,6 +100,7 @@ export function createSimulatedTelecom(handset: Handset, lookUp: CallerLookup = 
     },
 
     getSims: async () => (permissions.has("phone") ? dialling.sims() : []),
+    setAsksForSim: async (asksForSim) => store.setState({ asksForSim }),
     placeCall: (dialString, simSlot, labelIds) => dialling.dial(dialString, simSlot, { labelIds }),
     callVoicemail: (simSlot) => dialling.dial("", simSlot, { kind: "voicemail", name: "Voicemail" }),
     isEmergencyNumber: async (dialString) => dialling.isEmergency(dialString),
@@ -130,7 +132,8 @@ export function createSimulatedTelecom(handset: Handset, lookUp: CallerLookup = 
     clearNotePrompt: async (callId) => notices.clear("note", callId),
     erase: () =>
       change((state) => {
-        Object.assign(state, { journal: [], writeUps: [], dialIntent: null, haptics: BLANK_STATE.haptics });
+        const { haptics, asksForSim } = BLANK_STATE;
+        Object.assign(state, { journal: [], writeUps: [], dialIntent: null, haptics, asksForSim });
         for (const party of state.lines.flatMap((line) => line.parties)) party.labelIds = [];
         if (state.endedScreen) state.callScreenShowing = false;
         notices.clear("missed");

@@ -38,6 +38,7 @@ export interface TelecomState {
   journal: EndedCall[];
   systemLog: EndedCall[];
   haptics: HapticPreferences;
+  asksForSim: boolean;
   dialIntent: string | null;
   /** A call that the phone's own dialer is showing. */
   handedOff: Party | null;
@@ -54,6 +55,7 @@ export const BLANK_STATE: TelecomState = {
   journal: [],
   systemLog: [],
   haptics: { level: 2, answer: true, hangup: true, conference: true },
+  asksForSim: false,
   dialIntent: null,
   handedOff: null,
 };

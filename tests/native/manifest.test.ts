@@ -153,7 +153,9 @@ describe("modules/telecom", () => {
       "android:taskAffinity": "app.callmanager.telecom.call",
       "android:configChanges": app.application[0].activity[0].$["android:configChanges"],
     });
-    const overLock = MODULES.flatMap(sourcesOf).filter((file) => read(file).includes("setShowWhenLocked"));
-    expect(overLock).toEqual([expect.stringMatching(/\/CallActivity\.kt$/)]);
+    for (const flag of ["android:showWhenLocked", "android:turnScreenOn"]) {
+      expect(components.filter(({ $ }) => $[flag] === "true")).toEqual([component("CallActivity")]);
+    }
+    expect(MODULES.flatMap(sourcesOf).map(read).join()).not.toContain("setShowWhenLocked");
   });
 });

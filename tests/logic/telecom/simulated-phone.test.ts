@@ -72,6 +72,14 @@ test("a missed call's buttons call back on its SIM, or open its reminder", async
   expect(handset.shade.entries()).toEqual([]);
 });
 
+test("a missed call's Call back asks for the SIM when set to ask each time", async () => {
+  const { telecom, controls, handset } = await defaultDialer();
+  await telecom.setAsksForSim(true);
+  await controls.missCallWhileDead({ number: NUMBER, simSlot: 1 });
+  await handset.shade.press(`missed:${START}`, "Call back");
+  expect(controls.calls()).toMatchObject([{ number: NUMBER, simSlot: null, state: "choosing-sim" }]);
+});
+
 test("with one SIM there is no choice, and a second tap on Call places nothing", async () => {
   const { telecom, controls, handset } = await defaultDialer();
   handset.store.setState({ simCount: 1 });
