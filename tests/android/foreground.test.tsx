@@ -6,7 +6,6 @@ import { onForeground } from "@/runtime/phone/foreground";
 jest.mock("@/runtime/live-calls", () => ({
   liveCalls: jest.requireActual("zustand/vanilla").createStore(() => ({ callScreenShowing: false })),
 }));
-jest.unmock("@/runtime/phone/foreground");
 
 test("the call screen is not the app coming forward, and leaving it for the app is", () => {
   const listeners = jest.spyOn(AppState, "addEventListener").mockReturnValue({ remove() {} });
