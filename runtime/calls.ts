@@ -6,8 +6,6 @@ import { clock } from "./phone/clock";
 import { telecom } from "./phone/telecom";
 import { settings } from "./settings";
 
-export { liveCalls } from "./live-calls";
-
 export const callEngine = createCallEngine({ ...context, settings, telecom });
 
 export const callPlacer = createCallPlacer({ now: clock.now, settings, telecom });

@@ -4,7 +4,7 @@ import type { Row } from "./types";
 /** Small enough that one page is compressed or parsed well within a frame or two. */
 const PAGE_CHARACTERS = 32_000;
 
-export const toValues = ({ columns }: CopiedTable, row: Row) => columns.map((column) => row[column] ?? null);
+const toValues = ({ columns }: CopiedTable, row: Row) => columns.map((column) => row[column] ?? null);
 
 export function toRow(columns: string[], values: Row[string][], defaults: Row = {}): Row {
   const row = { ...defaults };

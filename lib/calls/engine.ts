@@ -115,5 +115,3 @@ export function createCallEngine({ db, now, region, settings, telecom }: CallEng
     },
   };
 }
-
-export type CallEngine = ReturnType<typeof createCallEngine>;

@@ -66,5 +66,3 @@ export function createContactEngine({ addressBook, isHidden, onBookChange, ...co
     },
   };
 }
-
-export type ContactEngine = ReturnType<typeof createContactEngine>;

@@ -16,7 +16,7 @@ export interface NoteItem extends ItemTrace {
 
 export const isTemplateKey = (key: string | null) => key?.startsWith(TEMPLATE_KEY) ?? false;
 
-export function toNoteItem({ key, kind, owner, title, source, due }: ActionItem): NoteItem {
+function toNoteItem({ key, kind, owner, title, source, due }: ActionItem): NoteItem {
   return { key, kind, owner, title, source, dueAt: due?.at.getTime() ?? null };
 }
 

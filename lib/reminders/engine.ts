@@ -23,7 +23,7 @@ interface ReminderParts extends ReconcilerParts {
   placeCall: (request: { number: string; simSlot: number | null }) => Promise<boolean>;
 }
 
-export function reminderPath(task: Party & { id: string }): string {
+function reminderPath(task: Party & { id: string }): string {
   const [page, id] = [partyPath(task), encodeURIComponent(task.id)];
   return page ? `${page}${page.includes("?") ? "&" : "?"}task=${id}` : `/tasks/${id}`;
 }

@@ -8,9 +8,9 @@ import type { Alert, Problem, TimedAlert } from "./types";
 
 export const REPEAT_MINUTES = 10;
 /** Two alarms each, against Android's limit of 500. */
-export const ARMED_TASKS = 200;
+const ARMED_TASKS = 200;
 /** The newest overdue reminders keep a notification of their own, and one more stands for the rest. */
-export const SHOWN_TASKS = 10;
+const SHOWN_TASKS = 10;
 /** With the app closed, this many more can ring twice each before the shade's limit of about 50 is near. */
 const ROOM_IN_SHADE = 12;
 

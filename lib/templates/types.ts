@@ -2,9 +2,9 @@ import * as z from "zod/mini";
 
 import { foldText } from "@/lib/text/fold";
 
-export const NAME_LIMIT = 24;
-export const NEXT_STEP_LIMIT = 80;
-export const LONGEST_DELAY_DAYS = 365;
+const NAME_LIMIT = 24;
+const NEXT_STEP_LIMIT = 80;
+const LONGEST_DELAY_DAYS = 365;
 
 export interface Template {
   id: string;

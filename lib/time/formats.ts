@@ -41,5 +41,3 @@ export function createFormats({ locale, uses24HourClock }: TimeStyle) {
     fullDate: formatter({ weekday: "long", day: "numeric", month: "long", year: "numeric" }),
   };
 }
-
-export type Formats = ReturnType<typeof createFormats>;

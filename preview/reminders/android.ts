@@ -19,7 +19,7 @@ export interface SimulatedButton {
   opensApp: boolean;
 }
 
-export const without = <Value>(record: Record<string, Value>, id: string) =>
+const without = <Value>(record: Record<string, Value>, id: string) =>
   Object.fromEntries(Object.entries(record).filter(([key]) => key !== id));
 
 /** Android's alarms and channels, and the library's saved requests. The two lists can disagree, as on a phone. */

@@ -143,5 +143,3 @@ export function createSimulatedTelecom(handset: Handset, lookUp: CallerLookup = 
 
   return { connect, controls: createControls(handset, exchange, dialling, outbox) };
 }
-
-export type SimulatedTelecom = ReturnType<typeof createSimulatedTelecom>;

@@ -62,7 +62,7 @@ export const BLANK_STATE: TelecomState = {
 
 export const idOf = ({ parties: [first, second] }: Line) => (second && first.conferenceId) || first.id;
 
-export const isUp = (line: Line) => line.state === "active" || line.state === "held";
+const isUp = (line: Line) => line.state === "active" || line.state === "held";
 
 /** Android takes a second call only while the first is connected. */
 export const hasRoomToDial = (lines: Line[]) => lines.length < 2 && lines.every(isUp);
