@@ -5,6 +5,7 @@ import { useStore } from "zustand";
 import { BackupFault } from "@/lib/backup/types";
 import type { FoundBackup, OpenedBackup } from "@/lib/sync/engine";
 import { eraseDrafts } from "@/runtime/notes";
+import { summaryEngine } from "@/runtime/summary";
 import { chooseDrive, syncEngine } from "@/runtime/sync";
 import { showToast } from "@/runtime/toast";
 
@@ -63,8 +64,9 @@ export function useRestore() {
 
   const confirm = useAction(async () => {
     setStep({});
-    if (!step.opened) return;
-    await syncEngine.restore(step.opened);
+    const { opened } = step;
+    if (!opened) return;
+    await summaryEngine.pausedFor(() => syncEngine.restore(opened));
     await eraseDrafts();
     showToast({ message: "The backup was restored." });
   });

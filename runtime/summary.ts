@@ -4,9 +4,9 @@ import Constants from "expo-constants";
 import { Refusal } from "@/lib/failure";
 import type { Settings } from "@/lib/settings/types";
 import { keyFor } from "@/lib/summary/api-key";
+import { summaryServiceAt } from "@/lib/summary/connect.device";
 import { createSummaryEngine } from "@/lib/summary/engine";
 import { serverRules } from "@/lib/summary/server";
-import { createHttpsSummaryService } from "@/lib/summary/summary.device";
 import { createLocalSummaryService } from "@/lib/summary/summary.local";
 import type { SummaryServer } from "@/lib/summary/types";
 
@@ -30,7 +30,7 @@ export const summaryEngine = createSummaryEngine({
   server: () => serverIn(settings.get()),
   isOnline: () => onlineManager.isOnline(),
   async serviceFor(server) {
-    if (server) return createHttpsSummaryService(server, await keyFor(secrets, server));
+    if (server) return summaryServiceAt(server, await keyFor(secrets, server));
     if (!configured?.endpoint) return createLocalSummaryService(summaryMode);
     const fault =
       "This version of the app has a summary server with no HTTPS address or no model. Set one in Settings.";

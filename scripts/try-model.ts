@@ -1,18 +1,26 @@
 // Runs the app's HTTPS summary service against a real server, on JSON Lines of { text } from standard input.
-// usage: npm run -s try-model -- ENDPOINT MODEL < notes.jsonl
+// usage: npm run -s try-model -- ENDPOINT MODEL [TIMEOUT_SECONDS] < notes.jsonl
 import { text as readAll } from "node:stream/consumers";
 
+import type { fetch as expoFetch } from "expo/fetch";
+
 import { serverRules } from "@/lib/summary/server";
-import { createHttpsSummaryService } from "@/lib/summary/summary.device";
+import { createHttpsSummaryServices } from "@/lib/summary/summary.device";
 import { supportedItems } from "@/lib/summary/support";
+import { Unreachable } from "@/lib/summary/types";
 
 async function main() {
-  const [endpoint = "", model = ""] = process.argv.slice(2);
+  const [endpoint = "", model = "", seconds = "20"] = process.argv.slice(2);
   const server = serverRules.safeParse({ endpoint, model });
   if (!server.success) throw new Error(server.error.issues[0]?.message);
-  const service = createHttpsSummaryService(server.data, process.env.SUMMARY_KEY ?? null);
+  const timeout = Number(seconds) * 1000;
+  if (!(timeout > 0)) throw new Error("Give the timeout as a number of seconds.");
+  const service = createHttpsSummaryServices(fetch as unknown as typeof expoFetch, timeout)(
+    server.data,
+    process.env.SUMMARY_KEY ?? null,
+  );
   const lines = (await readAll(process.stdin)).split("\n").filter((line) => line.trim());
-  const totals = { valid: 0, items: 0, kept: 0 };
+  const totals = { valid: 0, invalid: 0, unanswered: 0, items: 0, kept: 0 };
 
   for (const line of lines) {
     const { text } = JSON.parse(line) as { text: string };
@@ -23,9 +31,10 @@ async function main() {
       noteText: text,
       templateKeys: [],
     };
-    const reply = await service
-      .summarise(request)
-      .catch((error: Error) => console.log(JSON.stringify({ text, failed: error.message })));
+    const reply = await service.summarise(request).catch((error: Error) => {
+      totals[error instanceof Unreachable ? "unanswered" : "invalid"]++;
+      console.log(JSON.stringify({ text, failed: error.message }));
+    });
     if (!reply) continue;
     const kept = supportedItems(reply.actionItems, { text, templates: [], createdAt: new Date() }, null);
     console.log(JSON.stringify({ text, ...reply, kept: kept.map(({ title }) => title) }));
@@ -33,9 +42,11 @@ async function main() {
     totals.items += reply.actionItems.length;
     totals.kept += kept.length;
   }
+  const { valid, invalid, unanswered, items, kept } = totals;
   console.log(
-    `valid replies: ${totals.valid} of ${lines.length}; items dropped: ${totals.items - totals.kept} of ${totals.items}`,
+    `${lines.length} notes: ${valid} valid replies, ${invalid} invalid, ${unanswered} timed out or unreached`,
   );
+  console.log(`items dropped: ${items - kept} of ${items}`);
 }
 
 main().catch((error: Error) => {

@@ -4,7 +4,8 @@ import { Controller, useForm, useFormState } from "react-hook-form";
 
 import { Button } from "@/components/ui/button";
 import { Chip, ChipWrap } from "@/components/ui/chip";
-import { Field, TextField } from "@/components/ui/field";
+import { Field } from "@/components/ui/field";
+import { FormTextField } from "@/components/ui/form-text-field";
 import { Sheet } from "@/components/ui/sheet";
 import type { Label } from "@/drizzle/schema";
 import { useLabels } from "@/hooks/use-labels";
@@ -45,20 +46,13 @@ export function LabelSheet({ label, onSaved, onClose }: LabelSheetProps) {
       onClose={onClose}
       footer={<Button label={label ? "Save label" : "Add label"} busy={isSubmitting} onPress={submit} />}
     >
-      <Controller
+      <FormTextField
         control={control}
         name="name"
-        render={({ field, fieldState }) => (
-          <TextField
-            label="Name"
-            hint={`Up to ${LABEL_NAME_LIMIT} characters, such as Lead or Supplier.`}
-            error={fieldState.error?.message}
-            autoFocus={!label}
-            value={field.value}
-            onChangeText={field.onChange}
-            onSubmitEditing={() => submit()}
-          />
-        )}
+        label="Name"
+        hint={`Up to ${LABEL_NAME_LIMIT} characters, such as Lead or Supplier.`}
+        autoFocus={!label}
+        onSubmitEditing={() => submit()}
       />
       <Controller
         control={control}

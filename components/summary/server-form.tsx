@@ -1,10 +1,10 @@
 import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
-import { Controller, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import * as z from "zod/mini";
 
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { TextField } from "@/components/ui/field";
+import { FormTextField } from "@/components/ui/form-text-field";
 import { useAction } from "@/hooks/use-action";
 import { useSetting } from "@/hooks/use-settings";
 import { useSummaryServer } from "@/hooks/use-summary";
@@ -55,21 +55,14 @@ export function ServerForm() {
 
   return (
     <Card className="gap-4">
-      {FIELDS.map(({ name, ...input }) => (
-        <Controller
-          key={name}
+      {FIELDS.map((input) => (
+        <FormTextField
+          key={input.name}
           control={control}
-          name={name}
-          render={({ field, fieldState }) => (
-            <TextField
-              {...input}
-              autoCapitalize="none"
-              autoCorrect={false}
-              value={field.value}
-              onChangeText={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
+          {...input}
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoComplete="off"
         />
       ))}
       <Button label="Save" onPress={save.run} />

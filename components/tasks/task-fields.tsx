@@ -8,7 +8,8 @@ import { QuickTimeChips } from "@/components/reminders/quick-time-chips";
 import { ReminderWarning } from "@/components/reminders/reminder-warning";
 import { Button, IconButton } from "@/components/ui/button";
 import { cn } from "@/components/ui/cn";
-import { Field, FIELD_BOX, FieldError, TextField } from "@/components/ui/field";
+import { Field, FIELD_BOX, FieldError } from "@/components/ui/field";
+import { FormTextField } from "@/components/ui/form-text-field";
 import { Icon } from "@/components/ui/icon";
 import { MomentFields } from "@/components/ui/moment-fields";
 import { Segmented } from "@/components/ui/segmented";
@@ -31,16 +32,7 @@ const PRIORITIES = [
 ] as const;
 
 export function TitleField({ form: { control } }: FieldProps) {
-  const { field, fieldState } = useController({ control, name: "title" });
-  return (
-    <TextField
-      label="Title"
-      placeholder="What needs doing?"
-      value={field.value}
-      onChangeText={field.onChange}
-      error={fieldState.error?.message}
-    />
-  );
+  return <FormTextField control={control} name="title" label="Title" placeholder="What needs doing?" />;
 }
 
 export function TypeFields({ form }: FieldProps) {

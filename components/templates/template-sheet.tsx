@@ -1,9 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { Controller, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
-import { TextField } from "@/components/ui/field";
+import { FormTextField } from "@/components/ui/form-text-field";
 import { Sheet } from "@/components/ui/sheet";
 import { useAction } from "@/hooks/use-action";
 import { templateRules, type Template } from "@/lib/templates/types";
@@ -49,20 +49,8 @@ export function TemplateSheet({ template, all, onClose }: TemplateSheetProps) {
   );
   return (
     <Sheet title={template ? "Edit template" : "New template"} onClose={onClose} footer={footer}>
-      {FIELDS.map(({ name, ...input }) => (
-        <Controller
-          key={name}
-          control={control}
-          name={name}
-          render={({ field, fieldState }) => (
-            <TextField
-              {...input}
-              value={String(field.value)}
-              onChangeText={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
-        />
+      {FIELDS.map((input) => (
+        <FormTextField key={input.name} control={control} {...input} />
       ))}
     </Sheet>
   );

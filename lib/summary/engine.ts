@@ -1,5 +1,5 @@
 import { addSeconds } from "date-fns/addSeconds";
-import { and, eq, isNull, lte, min, or } from "drizzle-orm";
+import { and, eq, min } from "drizzle-orm";
 
 import { summaries, type Summary } from "@/drizzle/schema";
 import { hasFeature } from "@/lib/billing/gate";
@@ -39,7 +39,9 @@ export async function readSummary(db: Queries, callId: string): Promise<Summary 
 /** The queue is the pending rows, so it outlives the app. */
 export function createSummaryEngine({ db, now, settings, server, serviceFor, isOnline }: SummaryNeeds) {
   const enqueue = createQueue();
+  const inFlight = new Map<string, { stop: AbortController; ended: Promise<unknown> }>();
   let running = new AbortController();
+  let pauses = 0;
   const consented = () => hasConsent(settings.get(), server());
 
   const change = (tx: Queries, callId: string, set: Partial<Summary>) =>
@@ -87,14 +89,29 @@ export function createSummaryEngine({ db, now, settings, server, serviceFor, isO
     });
   }
 
+  const maySend = () => pauses === 0 && consented() && (!server() || isOnline());
+
+  /** A call has one request at a time, and a newer one takes its place. */
+  function send(row: Summary) {
+    inFlight.get(row.callId)?.stop.abort();
+    const stop = new AbortController();
+    const ended = attempt(row, stop.signal).finally(() => {
+      if (inFlight.get(row.callId)?.stop === stop) inFlight.delete(row.callId);
+    });
+    inFlight.set(row.callId, { stop, ended });
+    return ended;
+  }
+
   /** `early` also sends what is waiting out its back-off, for when the network may have come back. */
   function runQueue({ early = false } = {}) {
     const { signal } = running;
     return enqueue(async () => {
-      const isDue = early ? undefined : or(isNull(summaries.retryAt), lte(summaries.retryAt, now()));
-      for (const row of await db.select().from(summaries).where(and(isPending(), isDue)).orderBy(summaries.createdAt)) {
-        if (signal.aborted || !consented() || (server() && !isOnline())) return;
-        await attempt(row, signal);
+      for (const { callId } of await db.select().from(summaries).where(isPending()).orderBy(summaries.createdAt)) {
+        await inFlight.get(callId)?.ended;
+        const row = await readSummary(db, callId);
+        if (signal.aborted || !maySend()) return;
+        const isDue = row?.status === "pending" && (early || !row.retryAt || row.retryAt <= now());
+        if (isDue && !inFlight.has(callId)) await send(row);
       }
     });
   }
@@ -106,11 +123,11 @@ export function createSummaryEngine({ db, now, settings, server, serviceFor, isO
   async function ask(callId: string, noteStored: Promise<void> | undefined, { again }: { again: boolean }) {
     const consentedAtFirst = consented();
     await noteStored;
-    await db.atomically(async (tx) => {
+    const isNew = await db.atomically(async (tx) => {
       const read = await readRequest(tx, callId);
       const noteRevision = read?.note.revision ?? 0;
       const before = await readSummary(tx, callId);
-      if (before?.noteRevision === noteRevision && !again) return;
+      if (before?.noteRevision === noteRevision && !again) return false;
       if (read && !(consentedAtFirst && consented())) throw new Refusal(NEEDS_CONSENT);
       const state = read ? { status: "pending" as const } : { status: "skipped" as const, ...NO_RESULT };
       const set = { ...state, noteRevision, cause: null, attempts: 0, retryAt: null, updatedAt: now() };
@@ -120,14 +137,17 @@ export function createSummaryEngine({ db, now, settings, server, serviceFor, isO
         .insert(summaries)
         .values({ id, callId, createdAt: now(), ...set })
         .onConflictDoUpdate({ target: summaries.callId, set });
+      return true;
     });
-    // A row that could not be updated stays pending, and the next run takes it up.
-    runQueue().catch(() => {});
+    // It goes ahead of older rows. If its row cannot be updated it stays pending, and the next run takes it up.
+    const row = await readSummary(db, callId);
+    if (isNew && row?.status === "pending" && maySend()) send(row).catch(() => {});
   }
 
   /** Drops whatever is in flight, so that a late reply writes nothing. */
   function abort() {
     running.abort();
+    inFlight.forEach(({ stop }) => stop.abort());
     running = new AbortController();
   }
 
@@ -139,6 +159,19 @@ export function createSummaryEngine({ db, now, settings, server, serviceFor, isO
   return {
     runQueue,
     abort,
+
+    /** For work that replaces the notes, which no reply from before it may land on. */
+    async pausedFor(work: () => Promise<unknown>) {
+      pauses++;
+      abort();
+      try {
+        await work();
+      } finally {
+        pauses--;
+        runQueue().catch(() => {});
+      }
+    },
+
     summarise: (callId: string, noteStored?: Promise<void>) => ask(callId, noteStored, { again: true }),
 
     /** The automatic run, for a pause in typing and for leaving the note. */

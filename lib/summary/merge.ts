@@ -1,8 +1,20 @@
 import type { SupportedItem } from "@/drizzle/schema";
 import { splitClauses } from "@/lib/action-items/clauses";
-import { findDue } from "@/lib/action-items/engine";
+import { findActionItems, findDue } from "@/lib/action-items/engine";
 import type { NoteContext } from "@/lib/action-items/types";
 import type { NoteItem } from "@/lib/notes/items";
+
+import { withoutTime } from "./wording";
+
+const THEIR_PART =
+  /^(?:he|she|they)(?:['’]ll| will| (?:can|promised|offered|agreed to)|(?:['’]s|['’]re| is| are) (?:on|going to))\b|\b(?:his|her|their) (?:side|end|job)\b/i;
+
+/** The title is read as a note would be. The clause has the last word on whose job it is, since a model tends to give orders. */
+function readTitle(title: string, source: string, context: NoteContext): Pick<NoteItem, "kind" | "owner" | "title"> {
+  const [{ kind, owner } = { kind: "todo", owner: "me" } as const] = findActionItems(title, context);
+  const isTheirs = owner === "me" && THEIR_PART.test(source);
+  return { title: withoutTime(title), kind: isTheirs ? "followup" : kind, owner: isTheirs ? "them" : owner };
+}
 
 /** Adds a model's items for the clauses in which the phone found none. Their times are read from the note, never from the model. */
 export function withModelItems(
@@ -17,7 +29,8 @@ export function withModelItems(
     const title = supported.find((item) => item.source === source)?.title;
     if (!title || found.some((item) => item.source === source)) continue;
     const dueAt = findDue(source, { ...region, at: writtenAt(start) })?.at.getTime() ?? null;
-    added.set(source, { key: `model:${source}`, kind: "todo", owner: "me", title, source, dueAt, suggested: true });
+    const read = readTitle(title, source, { ...region, writtenAt: () => writtenAt(start) });
+    added.set(source, { key: `model:${source}`, ...read, source, dueAt, suggested: true });
   }
   return [...found, ...added.values()];
 }

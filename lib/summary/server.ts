@@ -5,18 +5,24 @@ import type { Settings } from "@/lib/settings/types";
 
 import type { SummaryServer } from "./types";
 
-const withoutInvisibles = (typed: string) =>
-  typed.replace(/[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, "").trim();
+/** Without the invisible marks, quotes and brackets that come along when it is copied from a page or a file. */
+const unquoted = (typed: string) =>
+  typed.replace(/[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, "").replace(/^[\s"'`“”‘’<]+|[\s"'`“”‘’>,;]+$/g, "");
 
-/** People paste a bare host, a base address or the whole path. Each gives the whole path. */
+const OLLAMA_PATH = /\/api\/(?:chat|generate|tags)$/;
+const SIBLING_PATH = /\/(?:chat\/completions|completions|models|responses|embeddings|chat)$/;
+
+/** People paste a bare host, a base address, the whole path or another of the same server. Each gives the right one. */
 function completeEndpoint(typed: string): string {
-  const address = withoutInvisibles(typed);
+  const address = unquoted(typed);
   const onThisPhone = /^(?:localhost|127\.0\.0\.1|\[::1\])(?:[:/]|$)/i.test(address);
   const withScheme = address.includes("://") ? address : `${onThisPhone ? "http" : "https"}://${address}`;
   if (/\s/.test(withScheme) || !z.url().safeParse(withScheme).success) return "";
   const url = new URL(withScheme);
-  const base = url.pathname.replace(/\/+$/, "").replace(/\/chat\/completions$/, "");
-  url.pathname = `${url.pathname.includes("/chat/completions") ? base : base || "/v1"}/chat/completions`;
+  const path = url.pathname.replace(/\/+$/, "");
+  const base = path.replace(OLLAMA_PATH, "/v1").replace(SIBLING_PATH, "") || "/v1";
+  url.pathname = path.endsWith("/chat/completions") ? path : `${base}/chat/completions`;
+  url.hash = "";
   return url.href;
 }
 
@@ -30,13 +36,11 @@ export const serverRules = z.object({
     }),
     z.refine(isPrivateChannel, "Use an https:// address. Plain HTTP is only for this phone itself (localhost)."),
     z.refine(
-      (endpoint) => !new URL(endpoint).username,
+      (endpoint) => !new URL(endpoint).username && !new URL(endpoint).password,
       "Take the name and password out of the address, and use the key.",
     ),
   ),
-  model: z
-    .string()
-    .check(z.overwrite(withoutInvisibles), z.minLength(1, "Enter the model's name, as the server knows it.")),
+  model: z.string().check(z.overwrite(unquoted), z.minLength(1, "Enter the model's name, as the server knows it.")),
 });
 
 export const originOf = (server: SummaryServer | null) => server && new URL(server.endpoint).origin;

@@ -1,6 +1,8 @@
-import axios, { isAxiosError } from "axios";
+import axios, { isAxiosError, type AxiosRequestConfig } from "axios";
+import type { fetch as expoFetch, FetchRequestInit } from "expo/fetch";
 import * as z from "zod/mini";
 
+import { untilAborted } from "@/lib/abort";
 import { Refusal } from "@/lib/failure";
 
 import { chatBody, replyRules } from "./prompt";
@@ -19,22 +21,23 @@ const completionRules = z.object({
   ),
 });
 
+/** The server's own words are never shown or stored, since they can quote the note. */
 function causeOf(status: number): string {
+  // A browser gives a redirect the status 0.
+  if (status < 400) return "The server points to another address, and the note was not sent on. Check it in Settings.";
   if (status === 401 || status === 403) return `The server refused the request (${status}). Check the key in Settings.`;
   if (status === 404) return "The server does not know that address or model (404). Check them in Settings.";
   if (status === 429) return "The server is busy, or its limit has been reached (429).";
   return status >= 500 ? `The server had an error (${status}).` : `The server refused the request (${status}).`;
 }
 
-/** The server's own words are never shown or stored, since they can quote the note. */
 function failureOf(error: unknown): Error {
-  const response = isAxiosError(error) ? error.response : undefined;
-  if (response?.status) return new Refusal(response.status < 300 ? CUT_OFF : causeOf(response.status));
-  const timedOut = isAxiosError(error) && error.code === "ECONNABORTED";
+  const timedOut = isAxiosError(error) && error.code === "ETIMEDOUT";
   return new Unreachable(timedOut ? "The server did not answer in time." : "The server could not be reached.");
 }
 
 function readReply(body: unknown): SummaryReply {
+  if (body === "") throw new Refusal(CUT_OFF);
   const choice = completionRules.safeParse(body).data?.choices[0];
   if (!choice) throw new Refusal(MALFORMED);
   if (choice.message.refusal || choice.finish_reason === "content_filter")
@@ -51,19 +54,34 @@ function readReply(body: unknown): SummaryReply {
   }
 }
 
+/** A body that breaks off reads as empty. One that stalls ends with the request's signal, which Expo's reader ignores. */
+function withBoundedBody(fetch: typeof expoFetch) {
+  return async (url: string, init: FetchRequestInit & { signal: AbortSignal }) => {
+    const reply = await fetch(url, init);
+    const read = () => reply.text().catch((error: unknown) => (init.signal.aborted ? Promise.reject(error) : ""));
+    return {
+      status: reply.status,
+      headers: reply.headers,
+      text: () => untilAborted(read(), init.signal, new Error("Stopped")),
+    };
+  };
+}
+
 /** Speaks the chat-completions protocol that llama.cpp, Ollama and vLLM share. */
-export function createHttpsSummaryService(
-  { endpoint, model }: SummaryServer,
-  key: string | null,
-  timeout = TIMEOUT_MS,
-): SummaryService {
-  return {
+export function createHttpsSummaryServices(fetch: typeof expoFetch, timeout = TIMEOUT_MS) {
+  // React Native's own Request hides its body from Expo's fetch, so axios must not build one. Its types omit the null.
+  const env = { fetch: withBoundedBody(fetch), Request: null, Response: null } as unknown as AxiosRequestConfig["env"];
+  // XMLHttpRequest always follows a redirect, which would post the note to a host that has no consent.
+  const client = axios.create({ adapter: "fetch", env, maxRedirects: 0, timeout, validateStatus: null });
+
+  return ({ endpoint, model }: SummaryServer, key: string | null): SummaryService => ({
     async summarise(request, signal) {
       const headers = key ? { Authorization: `Bearer ${key}` } : {};
-      const response = await axios
-        .post<unknown>(endpoint, chatBody(model, request), { headers, timeout, signal, maxRedirects: 0 })
+      const { status, data } = await client
+        .post<unknown>(endpoint, chatBody(model, request), { headers, signal })
         .catch((error: unknown) => Promise.reject(failureOf(error)));
-      return readReply(response.data);
+      if (status < 200 || status >= 300) throw new Refusal(causeOf(status));
+      return readReply(data);
     },
-  };
+  });
 }

@@ -1,28 +1,23 @@
 import { findActionItems } from "@/lib/action-items/engine";
+import { verbClassOf } from "@/lib/action-items/text/word-classes";
+import type { ActionItem } from "@/lib/action-items/types";
 import { Refusal } from "@/lib/failure";
 import { STANDARD_TEMPLATES } from "@/lib/templates/types";
 import { countOf } from "@/lib/text/count";
 
+import { factsOf } from "./facts";
 import { Unreachable, type SummaryReply, type SummaryRequest, type SummaryService } from "./types";
+import { speltOut, timeWordsOf } from "./wording";
 
 export const SUMMARY_MODES = ["working", "slow", "unreachable", "refusing"] as const;
 export type SummaryMode = (typeof SUMMARY_MODES)[number];
 
 const SLOW_MS = 5000;
-const MOST_TAKEAWAYS = 4;
-const LONGEST_LINE = 160;
-const SENTENCE_END = /\n+|[;•]|(?<!\b(?:mr|mrs|ms|dr|st|no|approx|\p{L}))[.!?。]+(?:\s+|$)/iu;
+const MOST_TAKEAWAYS = 5;
+const MOST_STEPS = 2;
+const NOT_STOPPED = /[^.!?…。！？]$/;
 
-function asLine(words: string): string {
-  const letters = [...words.replace(/^[\s,.:*–-]+|[\s,.:–-]+$/g, "").replace(/\s+/g, " ")];
-  const line =
-    letters.length > LONGEST_LINE
-      ? `${letters.slice(0, LONGEST_LINE).join("").replace(/ \S*$/, "")}…`
-      : letters.join("");
-  return line.charAt(0).toUpperCase() + line.slice(1);
-}
-
-const asSentence = (line: string) => (line.endsWith("…") ? line : `${line}.`);
+const asSentence = (line: string) => (NOT_STOPPED.test(line) ? `${line}.` : line);
 
 function opening({ contactName, direction, durationSec }: SummaryRequest): string {
   const length = durationSec < 60 ? countOf(durationSec, "second") : countOf(Math.round(durationSec / 60), "minute");
@@ -32,26 +27,44 @@ function opening({ contactName, direction, durationSec }: SummaryRequest): strin
   return durationSec > 0 ? `${who} (${length}).` : `${who}${direction === "out" ? " and got no answer" : ""}.`;
 }
 
+type Step = Pick<ActionItem, "title" | "owner"> & Partial<Pick<ActionItem, "source" | "due">>;
+
+/** A name keeps its capital, and the time is in the note's own words. */
+function nextStep({ title, owner, source = "", due }: Step): string {
+  const [first = ""] = title.split(" ");
+  const isCommon =
+    owner === "me" ? verbClassOf(first.toLowerCase()) : /^(?:He|She|They|The|His|Her|Their)\b/.test(title);
+  const lower = first.toLowerCase();
+  const words = isCommon || speltOut(source).split(" ").includes(lower) ? lower + title.slice(first.length) : title;
+  const when = due ? timeWordsOf(source) : "";
+  if (words.includes(when)) return words;
+  // The time goes before a condition or a purpose, which it would otherwise seem to belong to.
+  return words.replace(/ (?:if|once|when|unless|about|re) |$/, (rest) => ` ${when}${rest}`);
+}
+
+function nextSteps(items: Step[]): string[] {
+  if (items.length === 0) return [];
+  const named = items.slice(0, MOST_STEPS).map(nextStep);
+  const more = items.length > MOST_STEPS ? [`and ${items.length - MOST_STEPS} more`] : [];
+  return [`Next: ${[...named, ...more].join("; ")}`];
+}
+
 function write(request: SummaryRequest): SummaryReply {
   const { noteText, templateKeys } = request;
   // Only the words of each item are used, so the time that they are read against does not matter.
-  const items = findActionItems(noteText, { locale: "en", writtenAt: () => new Date(0) });
-  const told = items.reduce((rest, { source }) => rest.replace(source, "\n"), noteText);
-  const facts = told
-    .split(SENTENCE_END)
-    .map((words) => asLine(words.replace(/(?:^|[\s,]+)(?:and|but|so|then|also)[\s,]*$/i, "")))
-    .filter((line) => /[\p{L}\p{N}]{2}/u.test(line));
-  const nextSteps = STANDARD_TEMPLATES.filter(({ name }) => templateKeys.includes(name)).map(
-    ({ nextStep }) => nextStep,
+  const written = findActionItems(noteText, { locale: "en", writtenAt: () => new Date(0) });
+  const proposed = STANDARD_TEMPLATES.filter(({ name }) => templateKeys.includes(name)).map(({ nextStep }) => ({
+    title: nextStep,
+    owner: "me" as const,
+  }));
+  const items = [...written, ...proposed].filter(
+    ({ title }, at, all) => all.findIndex((item) => item.title === title) === at,
   );
-  const actionItems = [...items.map(({ title }) => title), ...nextSteps];
-  const outcome = [...templateKeys, ...facts.slice(0, 1)].map(asSentence);
-  const next = actionItems[0] ? [`Next: ${asSentence(actionItems[0])}`] : [];
-  const takeaways = facts.length > 1 ? facts.slice(1) : [...templateKeys, ...facts];
+  const facts = factsOf(noteText, written).filter((fact) => !templateKeys.includes(fact));
   return {
-    summary: [opening(request), ...outcome, ...next].join(" "),
-    takeaways: takeaways.slice(0, MOST_TAKEAWAYS),
-    actionItems,
+    summary: [opening(request), ...templateKeys, ...facts.slice(0, 1), ...nextSteps(items)].map(asSentence).join(" "),
+    takeaways: facts.slice(1, 1 + MOST_TAKEAWAYS),
+    actionItems: items.map(({ title }) => title),
   };
 }
 

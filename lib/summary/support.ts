@@ -1,8 +1,13 @@
 import type { Note, SupportedItem } from "@/drizzle/schema";
 import { splitClauses } from "@/lib/action-items/clauses";
 import { findActionItems } from "@/lib/action-items/engine";
+import { DETERMINERS } from "@/lib/action-items/lexicon/grammar";
+import { isPastForm } from "@/lib/action-items/text/word-classes";
+import { TICK } from "@/lib/action-items/text/words";
 import { TITLE_LIMIT } from "@/lib/tasks/types";
 import { foldText } from "@/lib/text/fold";
+
+import { withoutTime, wordsOf } from "./wording";
 
 const FILLER = new Set(
   "a an the to of for on in at by with and or about from is are be will should need needs must i me my we our you your he him his she her they them their it this that please".split(
@@ -10,14 +15,33 @@ const FILLER = new Set(
   ),
 );
 const NEGATED = /\b(?:no|not|never|nothing|dont|cancell?ed)\b|n't\b/;
+/** Past tenses that leave the thing itself still to be done. */
+const STILL_OPEN =
+  /^(?:said|asked|agreed|promised|requested|wanted|needed|decided|offered|mentioned|suggested|expected)$/;
+const SEPARATORS = /,(?=\d{3})|\.00\b/g;
 /** Enough of a word to know it through its endings. */
 const STEM_LENGTH = 5;
 
 function stemsOf(text: string): string[] {
-  const words = foldText(text).split(/[^\p{L}\p{N}]+/u);
+  const words = foldText(text.replace(SEPARATORS, "")).split(/[^\p{L}\p{N}]+/u);
   return words
     .filter((word) => word && !FILLER.has(word))
     .map((word) => word.replace(/(?:ing|s)$/, "").slice(0, STEM_LENGTH));
+}
+
+/** "Sent the revised quote" is over, and "the revised quote" is not. */
+function isOver(clause: string): boolean {
+  return wordsOf(clause).some(
+    ({ plain }, at, words) =>
+      plain === TICK || (isPastForm(plain) && !STILL_OPEN.test(plain) && !DETERMINERS.has(words[at - 1]?.plain ?? "")),
+  );
+}
+
+function figuresOf(text: string): string[] {
+  const line = wordsOf(text)
+    .map(({ plain }) => plain)
+    .join(" ");
+  return line.replace(SEPARATORS, "").match(/\d+(?:\.\d+)?/g) ?? [];
 }
 
 /** Each clause and template, with its words. One that the phone reads as an action also has its title's, with shorthand spelt out. */
@@ -25,7 +49,7 @@ function groundsOf(note: Pick<Note, "text" | "templates" | "createdAt">) {
   const found = findActionItems(note.text, { locale: "en", writtenAt: () => note.createdAt });
   const clauses = splitClauses(note.text).flatMap(({ text, start }) => {
     const item = found.find((candidate) => candidate.start === start);
-    if (!item && NEGATED.test(foldText(text))) return [];
+    if (!item && (NEGATED.test(foldText(text)) || isOver(text))) return [];
     return { source: text, stems: stemsOf(`${text} ${item?.title ?? ""}`), isAction: item !== undefined };
   });
   const templates = note.templates.map(({ name, nextStep }) => ({
@@ -36,7 +60,7 @@ function groundsOf(note: Pick<Note, "text" | "templates" | "createdAt">) {
   return [...clauses, ...templates];
 }
 
-/** Ties each of a model's items to the clause that holds most of its words, and drops one that has none. */
+/** Ties each of a model's items to the clause that holds most of its words and all of its figures, and drops one that has none. */
 export function supportedItems(
   titles: string[],
   note: Pick<Note, "text" | "templates" | "createdAt">,
@@ -45,13 +69,15 @@ export function supportedItems(
   const grounds = groundsOf(note);
   const nameStems = stemsOf(contactName ?? "");
   return titles.flatMap((title) => {
+    const figures = figuresOf(withoutTime(title));
     const stems = stemsOf(title).filter((stem) => !nameStems.includes(stem));
     const [best] = grounds
+      .filter(({ source }) => figures.every((figure) => figuresOf(source).includes(figure)))
       .map((ground) => ({
         ...ground,
         share: stems.filter((stem) => ground.stems.includes(stem)).length / stems.length,
       }))
-      // Half is too little for a plain statement: "sent the quote" does not support "Send the quote".
+      // Half is too little for a plain statement: "likes the quote" does not support "Send the quote".
       .filter(({ share, isAction }) => (isAction ? share >= 0.5 : share > 0.5))
       .sort((a, b) => b.share - a.share);
     return best ? { title: [...title.replace(/[.\s]+$/, "")].slice(0, TITLE_LIMIT).join(""), source: best.source } : [];

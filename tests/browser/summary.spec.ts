@@ -141,3 +141,14 @@ test("with no server it is written on this phone, and retried on a back-off", as
   await phone.simulator.advance(15_000);
   await expect(phone.text("Written on this phone")).toBeVisible();
 });
+
+test("a redirect is not followed, so the note reaches no other server", async ({ page, phone, model }) => {
+  const other = await startModelServer();
+  model.answer = (response) => response.writeHead(307, { Location: other.endpoint }).end();
+  await setUp(page, phone, { model });
+  await callAndWrite(phone);
+  await phone.button("Summarise").click();
+  await expect(phone.text("The server points to another address")).toBeVisible().finally(other.stop);
+  expect(model.requests).toHaveLength(1);
+  expect(other.requests).toEqual([]);
+});

@@ -4,7 +4,7 @@ import { calls, summaries } from "@/drizzle/schema";
 import { createNoteRows } from "@/lib/notes/rows";
 import { createSettings } from "@/lib/settings/store";
 import { createSummaryEngine, readSummary } from "@/lib/summary/engine";
-import { createHttpsSummaryService } from "@/lib/summary/summary.device";
+import { createHttpsSummaryServices } from "@/lib/summary/summary.device";
 import { createLocalSummaryService } from "@/lib/summary/summary.local";
 
 import { testContext } from "../../support/database";
@@ -28,7 +28,7 @@ async function afterCall({ consent = true, name = "Mara Quill", text = NOTE, tim
       server: () => settings.get().summaryServer,
       isOnline: () => handset.store.getState().online,
       serviceFor: async (server) =>
-        server ? createHttpsSummaryService(server, "key-1", timeout) : createLocalSummaryService(),
+        server ? createHttpsSummaryServices(fetch, timeout)(server, "key-1") : createLocalSummaryService(),
     });
   const engine = launch();
   const party = { name, number: "(202) 555-0143", numberKey: "+12025550143" };
@@ -53,7 +53,7 @@ async function afterCall({ consent = true, name = "Mara Quill", text = NOTE, tim
     model.answer = replyWith({ summary: "The second reply." });
     return () => replyWith({})(response);
   }
-  return { model, handset, db, settings, engine, launch, write, row, drained, summarise, setOnline, holdReply };
+  return { model, handset, rows, db, settings, engine, launch, write, row, drained, summarise, setOnline, holdReply };
 }
 
 test("sends the five fields as data, asks for JSON by schema, and stores the reply", async () => {
@@ -121,7 +121,7 @@ test.each([
   ["404", answerWith({}, 404), /address or model/],
   ["429", answerWith({}, 429), /busy/],
   ["500", answerWith("oops", 500), /had an error \(500\)/],
-  ["a redirect", (response) => response.writeHead(307, { Location: "/elsewhere" }).end(), /\(307\)/],
+  ["a redirect", (response) => response.writeHead(307, { Location: "/elsewhere" }).end(), /another address/],
   ["a refusal", answerWith(completion(null, { message: { refusal: "No." } })), /declined/],
   ["a filter", answerWith(completion("", { finish_reason: "content_filter" })), /declined/],
   ["a reply out of tokens", answerWith(completion('{"summary": "Mar', { finish_reason: "length" })), /cut off/],
@@ -217,4 +217,41 @@ test("with no server it is written on this phone, offline too", async () => {
   await engine.giveConsent();
   setOnline(false);
   expect(await summarise()).toMatchObject({ status: "done", model: null });
+});
+
+test("a reply that stalls half-way stays pending", async () => {
+  const { model, summarise } = await afterCall({ timeout: 200 });
+  model.answer = (response) => response.writeHead(200).write("{");
+  expect(await summarise()).toMatchObject({ status: "pending", cause: "The server did not answer in time." });
+});
+
+test("a fresh request does not wait for another call's reply", async () => {
+  const { db, rows, handset, engine, row, holdReply } = await afterCall();
+  await holdReply();
+  void engine.runQueue({ early: true });
+  const at = new Date(handset.now());
+  await db.insert(calls).values({ id: "2", direction: "out", durationSec: 5, startedAt: at, updatedAt: at });
+  await rows.write({ ...(await rows.read({ id: "2", callId: "2" })), text: NOTE });
+  await engine.summarise("2");
+  await expect.poll(() => readSummary(db, "2"), { timeout: 10_000 }).toMatchObject({ status: "done" });
+  expect(await row()).toMatchObject({ status: "pending", attempts: 0 });
+  engine.abort();
+});
+
+test("a fresh request takes the place of the same call's last one", async () => {
+  const { write, summarise, holdReply } = await afterCall();
+  await holdReply();
+  await write({ text: "she signed" });
+  expect(await summarise()).toMatchObject({ status: "done", summary: "The second reply." });
+});
+
+test("a reply from before a restore writes nothing, and the queue goes on afterwards", async () => {
+  const { model, engine, drained, holdReply } = await afterCall();
+  const release = await holdReply();
+  await engine.pausedFor(async () => {
+    release();
+    expect(await drained({ early: true })).toMatchObject({ status: "pending", summary: "" });
+    expect(model.requests).toHaveLength(1);
+  });
+  expect(await drained()).toMatchObject({ status: "done", summary: "The second reply." });
 });

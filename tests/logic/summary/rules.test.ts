@@ -4,6 +4,7 @@ import { noteContext, writtenItems } from "@/lib/notes/items";
 import { createSecrets } from "@/lib/secrets/secrets.device";
 import { keyFor, storeKey } from "@/lib/summary/api-key";
 import { withModelItems } from "@/lib/summary/merge";
+import { replyRules } from "@/lib/summary/prompt";
 import { serverRules } from "@/lib/summary/server";
 import { createLocalSummaryService } from "@/lib/summary/summary.local";
 import { supportedItems } from "@/lib/summary/support";
@@ -20,6 +21,10 @@ test.each([
   [" AI.example.com/v1/ \u200b", "https://ai.example.com/v1/chat/completions"],
   ["https://ai.example.com/openai/v1/chat/completions/", "https://ai.example.com/openai/v1/chat/completions"],
   ["https://ai.example.com/chat/completions?v=2", "https://ai.example.com/chat/completions?v=2"],
+  ["https://ai.example.com/v1/models", "https://ai.example.com/v1/chat/completions"],
+  ["“https://ai.example.com/v1”,", "https://ai.example.com/v1/chat/completions"],
+  ['"localhost:11434/api/chat"', "http://localhost:11434/v1/chat/completions"],
+  ["<https://ai.example.com/ollama/api/generate>", "https://ai.example.com/ollama/v1/chat/completions"],
   ["localhost:11434", "http://localhost:11434/v1/chat/completions"],
 ])("reads the endpoint %j", (typed, endpoint) => {
   expect(parse(typed).data).toEqual({ endpoint, model: "small" });
@@ -31,6 +36,7 @@ test.each([
   ["http://ai.example.com", /https/],
   ["http://localhost.example.com", /https/],
   ["https://me:secret@ai.example.com", /password/],
+  ["https://:secret@ai.example.com", /password/],
 ])("refuses the endpoint %j", (typed, message) => {
   expect(parse(typed).error.issues[0].message).toMatch(message);
 });
@@ -72,8 +78,39 @@ test("the merge adds only what the phone missed, with its time read from the not
   const merged = withModelItems(writtenItems(note, region, NOW), supported, note.text, noteContext(note, region, NOW));
   expect(merged.map(({ title, dueAt, suggested }) => [title, new Date(dueAt).getDate(), suggested])).toEqual([
     ["Call back", 2, undefined],
-    ["Use the scaffold on Monday", 4, true],
+    ["Use the scaffold", 4, true],
   ]);
+});
+
+test.each([
+  ["emailed the invoice", "Email the invoice", false],
+  ["invoice emailed", "Email the invoice", false],
+  ["sent the revised kitchen quote", "Send the revised kitchen quote", false],
+  ["refund agreed at $50", "Refund agreed at $500", false],
+  ["order 12 hinges", "Order 120 hinges", false],
+  ["refund agreed at $1,500", "Refund $1500", true],
+  ["order twelve hinges tmrw", "Order 12 hinges by 5pm", true],
+  ["the revised kitchen quote is with Jo", "Get the revised kitchen quote", true],
+])("%j supports %j: %s", (text, title, isKept) => {
+  expect(supportedItems([title], { text, templates: [], createdAt: NOW }, null)).toHaveLength(isKept ? 1 : 0);
+});
+
+test.each([
+  ["the surveyor is the one to ask", "Call the surveyor tomorrow at 3pm", ["callback", "me", "Call the surveyor"]],
+  ["the photos are on her side", "Send the photos", ["followup", "them", "Send the photos"]],
+  ["the plans are with Mara", "Mara will send the plans by Friday", ["followup", "them", "Mara will send the plans"]],
+])("a model's item for %j has its own kind and owner, and no time words", (source, title, read) => {
+  const [item] = withModelItems([], [{ title, source }], source, { locale: "en-US", writtenAt: () => NOW });
+  expect([item.kind, item.owner, item.title, item.dueAt]).toEqual([...read, null]);
+});
+
+test("a reply's lists lose the names of fields, and takeaways that repeat the summary", () => {
+  const reply = {
+    summary: "She is away. It is paid.",
+    takeaways: ["It is paid.", "durationSec: 120", "Back in May"],
+    actionItems: ["direction"],
+  };
+  expect(replyRules.parse(reply)).toMatchObject({ takeaways: ["Back in May"], actionItems: [] });
 });
 
 const REQUEST = {
@@ -86,10 +123,23 @@ const REQUEST = {
 
 test("the local summary reads as prose", async () => {
   expect(await createLocalSummaryService().summarise(REQUEST)).toEqual({
-    summary: "Mara Quill called you (4 minutes). Quote sent. She likes the oak finish. Next: Call back.",
+    summary:
+      "Mara Quill called you (4 minutes). Quote sent. She likes the oak finish. Next: call back tomorrow 3pm; chase the quote.",
     takeaways: ["Budget is $4.5k, Dr. Lee decides"],
     actionItems: ["Call back", "Chase the quote"],
   });
+});
+
+test.each([
+  ["lvm", "Left voicemail.", []],
+  ["pt cant make it, rcvd her msg. mail is n@x.co", "Patient can't make it, received her message.", ["Mail is n@x.co"]],
+  ["send the quote by fri", "Next: send the quote by Friday.", []],
+  ["bad signal so call him back in 5", "Bad signal. Next: call him back in 5.", []],
+  ["El cliente quiere la cal para mañana. ¿Precio?", "El cliente quiere la cal para mañana.", ["¿Precio?"]],
+  ["明日電話する。", "明日電話する。", []],
+])("the local summary of %j", async (noteText, told, takeaways) => {
+  const reply = await createLocalSummaryService().summarise({ ...REQUEST, templateKeys: [], noteText });
+  expect(reply).toMatchObject({ summary: `Mara Quill called you (4 minutes). ${told}`, takeaways });
 });
 
 test("the local service can be unreachable or refusing", async () => {

@@ -1,0 +1,5 @@
+import { fetch } from "expo/fetch";
+
+import { createHttpsSummaryServices } from "./summary.device";
+
+export const summaryServiceAt = createHttpsSummaryServices(fetch);

@@ -1,0 +1,49 @@
+import { readClauses, type ReadClause } from "@/lib/action-items/clauses";
+import { foldCharacters } from "@/lib/action-items/text/fold";
+import { splitSentences } from "@/lib/action-items/text/sentences";
+import type { ActionItem } from "@/lib/action-items/types";
+
+import { isForeign, speltOut } from "./wording";
+
+const LONGEST_LINE = 220;
+const LEADING_JOINT = /^(?:(?:and|but|so|then|also|plus|anyway|ok|okay|um|uh|er|right|yeah|oh|basically)\b[\s,]+)+/i;
+/** It leans on the action beside it, and says nothing alone. */
+const DEPENDENT =
+  /^(?:if|once|when|unless|because|bc|cos|as|which|or|otherwise|to|re|about|before|after|until|with|for|not (?:before|after|until))\b/i;
+
+function asLine(words: string): string {
+  const letters = [...words.replace(/^[\s,.:*–-]+|[\s,.:–-]+$/g, "").replace(/\s+/g, " ")];
+  const line =
+    letters.length > LONGEST_LINE
+      ? `${letters.slice(0, LONGEST_LINE).join("").replace(/ \S*$/, "")}…`
+      : letters.join("");
+  return /^\S*[@A-Z]/.test(line) ? line : line.charAt(0).toUpperCase() + line.slice(1);
+}
+
+/** The stretches of a sentence that lie between its actions. */
+function runsBetween(clauses: ReadClause[], isAction: (clause: ReadClause) => boolean): ReadClause[][] {
+  const runs: ReadClause[][] = [[]];
+  for (const clause of clauses) {
+    if (isAction(clause)) runs.push([]);
+    else runs.at(-1)?.push(clause);
+  }
+  return runs.filter((run) => run.some(({ role }) => role === "statement" || role === "fragment"));
+}
+
+/** What a note says apart from its action items, a line for each fact. Another language's sentences stay as written. */
+export function factsOf(note: string, items: ActionItem[]): string[] {
+  const clauses = readClauses(note);
+  const starts = new Set(items.map(({ start }) => start));
+  const isWholeForeign = items.length === 0 && isForeign(note);
+  const facts = splitSentences(foldCharacters(note)).flatMap(({ text, start }) => {
+    const end = start + text.length;
+    const typed = note.slice(start, end) + (/[?。！？]/.exec(note.charAt(end))?.[0] ?? "");
+    const own = clauses.filter((clause) => clause.start >= start && clause.start < end);
+    if (!own.some((clause) => starts.has(clause.start)))
+      return isWholeForeign || isForeign(text) ? typed : speltOut(typed.replace(LEADING_JOINT, ""));
+    return runsBetween(own, (clause) => starts.has(clause.start))
+      .map((run) => speltOut(note.slice(run[0]?.start, run.at(-1)?.end).replace(LEADING_JOINT, "")))
+      .filter((fact) => fact.includes(" ") && !DEPENDENT.test(fact));
+  });
+  return [...new Set(facts.map(asLine))].filter((line) => /[\p{L}\p{N}]{2}/u.test(line));
+}
