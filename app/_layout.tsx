@@ -1,6 +1,5 @@
 import { Stack } from "expo-router";
 import { useEffect } from "react";
-import { useColorScheme } from "react-native";
 
 import { CallChrome } from "@/components/calls/call-chrome";
 import { PostCallWarmUp } from "@/components/post-call/post-call-warm-up";
@@ -9,7 +8,7 @@ import { screenLayout } from "@/components/ui/screen-boundary";
 import { useKeypadIsUp } from "@/hooks/use-keypad-is-up";
 import { useRequestedScreen } from "@/hooks/use-requested-screen";
 import { useSettingsLoaded } from "@/hooks/use-settings";
-import { useNeutrals } from "@/hooks/use-theme";
+import { useNeutrals, useSystemScheme } from "@/hooks/use-theme";
 import { startApp } from "@/runtime/start";
 
 /** A page opened by a link has the tabs behind it. */
@@ -32,7 +31,7 @@ function Screens() {
 }
 
 export default function RootLayout() {
-  const scheme = useColorScheme() === "dark" ? "dark" : "light";
+  const scheme = useSystemScheme();
   const ready = useSettingsLoaded();
   return <RootProviders scheme={scheme}>{ready && <Screens />}</RootProviders>;
 }

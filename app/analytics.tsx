@@ -16,7 +16,7 @@ export default function AnalyticsPage() {
               <EmptyState
                 icon="bar-chart"
                 title="No calls this week"
-                message="Make or take a call, and its figures appear here."
+                message="Your calls and talk time for each of the last seven days appear here."
               />
             );
           }

@@ -10,15 +10,21 @@ import { OverlayHost } from "./ui/overlay";
 import { Theme } from "./ui/theme";
 import { ToastHost } from "./ui/toast";
 
+interface RootProps {
+  scheme: Scheme;
+  isCallRoot?: boolean;
+  children: ReactNode;
+}
+
 /** What both React roots stand on. It needs a SafeAreaProvider above it, which the router brings to the app's root. */
-export function RootProviders({ scheme, children }: { scheme: Scheme; children: ReactNode }) {
+export function RootProviders({ scheme, isCallRoot, children }: RootProps) {
   return (
     <GestureHandlerRootView>
       <QueryClientProvider client={queryClient}>
         <Theme scheme={scheme}>
           <StatusBar style={scheme === "dark" ? "light" : "dark"} />
           <OverlayHost>{children}</OverlayHost>
-          <ToastHost />
+          <ToastHost overCall={isCallRoot} />
         </Theme>
       </QueryClientProvider>
     </GestureHandlerRootView>

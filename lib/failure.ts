@@ -13,10 +13,13 @@ function refusalIn(error: unknown): Refusal | undefined {
 }
 
 /** What to show for an error. Other errors' own messages are never shown: drizzle's hold the values that it bound. */
-export function describeFailure(error: unknown): string {
+export function describeFailure(
+  error: unknown,
+  otherwise = "That did not work, and nothing was changed. Try again.",
+): string {
   const cause = rootCause(error);
   if (!(cause instanceof Refusal) && DISK_FULL.test(String(cause))) {
     return "The phone's storage is full. Free some space, then try again.";
   }
-  return refusalIn(error)?.message ?? "That did not work, and nothing was changed. Try again.";
+  return refusalIn(error)?.message ?? otherwise;
 }

@@ -42,9 +42,9 @@ export async function dialFromKeypad(number: string): Promise<void> {
 export async function callEntry(): Promise<void> {
   if (entered() !== "") return dialFromKeypad(entered());
   if (callPlacer.hasJustDialled()) return;
-  const last = await readLastDialled(db);
-  if (last === null) showToast({ message: "Type a number to call." });
-  else changeEntry((digits) => digits || toDialString(last));
+  const last = toDialString((await readLastDialled(db)) ?? "");
+  if (last === "") showToast({ message: "Type a number to call." });
+  else changeEntry((digits) => digits || last);
 }
 
 export async function holdKey(key: string): Promise<void> {

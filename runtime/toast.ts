@@ -8,7 +8,10 @@ export interface Toast {
   action?: { label: string; run: () => unknown };
 }
 
-export const toasts = createStore<{ shown: Toast | null }>(() => ({ shown: null }));
+export const toasts = createStore<{ shown: Toast | null; overKeypad: boolean }>(() => ({
+  shown: null,
+  overKeypad: false,
+}));
 
 export function showToast(toast: Toast | null): void {
   toasts.setState({ shown: toast });

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { goBack } from "@/components/ui/screen";
 import { Loaded } from "@/components/ui/states";
+import { Text } from "@/components/ui/text";
 import { useProducts, usePurchases } from "@/hooks/use-premium";
 
 export function PurchaseButtons({ owned }: { owned: boolean }) {
@@ -16,13 +17,10 @@ export function PurchaseButtons({ owned }: { owned: boolean }) {
         <Loaded query={products}>
           {(offered) =>
             offered.map(({ id, title, price }) => (
-              <Button
-                key={id}
-                label={`Get ${title} · ${price}`}
-                name={`Get ${title}`}
-                busy={purchase.pending}
-                onPress={() => purchase.run(id)}
-              />
+              <View key={id} className="gap-2">
+                <Text variant="detail" className="text-center">{`${title} · ${price}`}</Text>
+                <Button label={`Get ${title}`} busy={purchase.pending} onPress={() => purchase.run(id)} />
+              </View>
             ))
           }
         </Loaded>

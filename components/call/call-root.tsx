@@ -46,7 +46,7 @@ function CallScreen() {
 export function CallRoot() {
   return (
     <SafeAreaProvider>
-      <RootProviders scheme="dark">
+      <RootProviders scheme="dark" isCallRoot>
         <CallScreen />
       </RootProviders>
     </SafeAreaProvider>

@@ -14,15 +14,16 @@ import { postCallOpened } from "@/runtime/call-watch";
 import { callPlacer } from "@/runtime/calls";
 import { liveCalls } from "@/runtime/live-calls";
 import { telecom } from "@/runtime/phone/telecom";
-import { showFailure } from "@/runtime/toast";
+import { showFailure, toasts } from "@/runtime/toast";
 
 import { HandOffBar, ReturnBar } from "./call-bars";
 import { SimChoices } from "./sim-choices";
 
-/** Clears the notifications that the screen in view has made needless. */
+/** Clears the notifications that the screen in view has made needless, and keeps toasts off the keypad. */
 function RouteWatch() {
   const path = usePathname();
   useEffect(() => {
+    toasts.setState({ overKeypad: path === "/" });
     const [, screen, callId] = path.split("/");
     if (screen === "post-call" && callId) postCallOpened(callId);
     if (screen !== "recents") return;

@@ -1,8 +1,9 @@
 import { useState } from "react";
-import { useColorScheme, useWindowDimensions } from "react-native";
+import { useWindowDimensions } from "react-native";
 
 import { cn } from "@/components/ui/cn";
 import { Theme } from "@/components/ui/theme";
+import { useSystemScheme } from "@/hooks/use-theme";
 
 import { ControlPanel } from "./control-panel";
 import { PhoneScreen } from "./phone-screen";
@@ -12,7 +13,7 @@ const FRAMED_FROM_WIDTH = 860;
 
 /** A wide window frames the phone beside its panel. A narrow one is the phone, and the panel opens from a handle. */
 export function PreviewRoot() {
-  const scheme = useColorScheme() === "dark" ? "dark" : "light";
+  const scheme = useSystemScheme();
   const framed = useWindowDimensions().width >= FRAMED_FROM_WIDTH;
   const [panelOpen, setPanelOpen] = useState(false);
 

@@ -32,12 +32,14 @@ function TemplateList({ all, onEdit }: { all: Template[]; onEdit: (template: Tem
           <>
             <IconButton
               icon="arrow-upward"
+              tone="slate"
               label={`Move ${name} up`}
               disabled={index === 0}
               onPress={() => move.run(id, -1)}
             />
             <IconButton
               icon="arrow-downward"
+              tone="slate"
               label={`Move ${name} down`}
               disabled={index === all.length - 1}
               onPress={() => move.run(id, 1)}

@@ -1,14 +1,25 @@
 import { useIsFocused } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { useEffect, useRef, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { ScreenInView } from "@/hooks/use-records";
+import { showToast } from "@/runtime/toast";
 
 import { cn } from "./cn";
 import { ErrorGuard } from "./error-guard";
 
+/** A toast goes when its screen is covered. One from a screen that closes stays, to say what the screen did. */
+function useToastOfScreen(inView: boolean) {
+  const wasInView = useRef(inView);
+  useEffect(() => {
+    if (wasInView.current && !inView) showToast(null);
+    wasInView.current = inView;
+  }, [inView]);
+}
+
 function ScreenBoundary({ children }: { children: ReactNode }) {
   const inView = useIsFocused();
+  useToastOfScreen(inView);
   return (
     <ScreenInView value={inView}>
       {/* In a browser, the controls of a tab that is only covered could still be reached by keyboard. */}

@@ -46,7 +46,7 @@ export function ErrorState({ error, retry }: { error: unknown; retry: () => void
       icon="error-outline"
       tone="error"
       title="This could not be shown"
-      message={describeFailure(error)}
+      message={describeFailure(error, "Something went wrong here. Your notes and tasks are safe. Calls still work.")}
       action={{ label: "Try again", onPress: retry }}
     />
   );

@@ -1,7 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
 import { Refusal } from "@/lib/failure";
-import { toDialString } from "@/lib/numbers/engine";
+import { INTERNET_ADDRESS, toDialString } from "@/lib/numbers/engine";
 import type { SettingsStore } from "@/lib/settings/store";
 import type { DialResult, TelecomModule } from "@/modules/telecom/types";
 
@@ -84,6 +84,8 @@ export function createCallPlacer({ now, settings, telecom }: PlacerNeeds) {
     hasJustDialled,
 
     async place({ number, simSlot }: CallRequest): Promise<boolean> {
+      if (INTERNET_ADDRESS.test(number ?? ""))
+        throw new Refusal("That is an internet address, which a SIM cannot call.");
       const dialString = toDialString(number ?? "");
       if (!/^[^,;]*\d/.test(dialString)) throw new Refusal("There is no number to call.");
       return once(dialString, async () => {

@@ -1,3 +1,4 @@
+import { addMinutes } from "date-fns/addMinutes";
 import { eq } from "drizzle-orm";
 
 import { calls, type CallRecord, type FollowedTask, type Task } from "@/drizzle/schema";
@@ -105,6 +106,10 @@ export function createCallbackRules(needs: DeskNeeds) {
    * the note, since "3" may be on its way to "3:30pm". Once the user has left it, no edit changes them.
    */
   async function settle(draft: OpenDraft, how: "left" | "interrupted"): Promise<Task[]> {
+    const stranded = draft.strandedTime();
+    // A time that passed while the app was dead rings late, not never.
+    if (stranded)
+      await draft.whilePicking(stranded, () => set(draft, stranded > now() ? stranded : addMinutes(now(), 1)));
     await follow(draft);
     const desk = await openDesk(needs, draft);
     const made: Task[] = [];

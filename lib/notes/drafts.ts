@@ -31,9 +31,11 @@ function openDraft(first: Draft, journal: Journal, { rows, now }: DraftsOptions)
   let stored = journal.get(id)?.unstored ? null : first;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let discarded = false;
+  let pickedTime = journal.get(id)?.pickedTime;
+  let strandedTime = pickedTime;
 
   /** SQLite is the store of record and reports its own failure, so the journal's is not shown as well. */
-  const record = (unstored: Draft | null) => journal.put({ id, callId, unstored }).catch(() => {});
+  const record = (unstored: Draft | null) => journal.put({ id, callId, unstored, pickedTime }).catch(() => {});
 
   async function write() {
     const draft = get();
@@ -74,10 +76,22 @@ function openDraft(first: Draft, journal: Journal, { rows, now }: DraftsOptions)
         throw new Refusal(`A note holds 5,000 characters. That would be ${excess} over, so it was not added.`);
       if (text !== get().text) change(rewrite(get(), text, now()), TYPING_PAUSE_MS);
     },
+    /** Keeps a tapped time in the journal while `setting` turns it into a callback. */
+    async whilePicking<Result>(at: Date, setting: () => Promise<Result>): Promise<Result> {
+      const keep = (time?: number) => {
+        pickedTime = time;
+        if (!discarded) void record(get() === stored ? null : get());
+      };
+      strandedTime = undefined;
+      keep(at.getTime());
+      return setting().finally(() => pickedTime === at.getTime() && keep());
+    },
+    /** The time that was tapped just before the app was killed, if its callback is still to be set. */
+    strandedTime: () => (strandedTime === undefined ? null : new Date(strandedTime)),
     /** Says that the callbacks in this text have been set. Words typed since then stay in the journal. */
     async markSettled(text: string) {
       await flush();
-      if (get() === stored && get().text === text) await journal.remove(id);
+      if (get() === stored && get().text === text && pickedTime === undefined) await journal.remove(id);
     },
     isStored: () => get() === stored,
     isDiscarded: () => discarded,

@@ -59,7 +59,7 @@ export function createNoteEngine(needs: DeskNeeds & { drafts: Drafts }) {
   const settle = inTurn(callbacks.settle);
 
   return {
-    setCallback: inTurn(callbacks.set),
+    setCallback: (draft: OpenDraft, at: Date) => draft.whilePicking(at, () => enqueue(() => callbacks.set(draft, at))),
     moveEarlier: inTurn(callbacks.moveEarlier),
     follow: inTurn(callbacks.follow),
     addItems: inTurn(addItems),

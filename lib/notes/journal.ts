@@ -13,6 +13,8 @@ export interface JournalEntry {
   id: string;
   callId: string | null;
   unstored: Draft | null;
+  /** A time that was tapped, until its callback is in SQLite. */
+  pickedTime?: number;
 }
 
 /**

@@ -3,6 +3,9 @@ import { INVISIBLES } from "@/lib/text/fold";
 
 import { toKeys } from "./letters";
 
+/** A SIP or email address. Its digits are not a phone number. */
+export const INTERNET_ADDRESS = /^[^\s@]+@[^\s@]+$/;
+
 const KEYPAD_ONLY = /^[\d+*#,;]*$/;
 /** Digits with the marks that group them. A spaced slash after a long run parts two numbers. */
 const RUN = /(?:[*#]+|\+[ (]*)?\d(?:(?:[*#]\+?|[ ().-]{0,4}|\/|(?<!\d[\d ().-]{6}) \/ )\d|[*#])*/g;
@@ -58,6 +61,7 @@ function readRun(run: string, rest: string): { number: string; after: string } {
  */
 export function toDialString(input: string): string {
   if (KEYPAD_ONLY.test(input)) return input;
+  if (INTERNET_ADDRESS.test(input.trim())) return "";
   const text = tidy(input);
   let best = { number: "", after: "" };
   for (const { 0: run, index } of text.matchAll(RUN)) {

@@ -5,16 +5,15 @@ import {
   type CountryCode,
 } from "libphonenumber-js/min";
 
-import { toDialString } from "./dial-string";
+import { INTERNET_ADDRESS, toDialString } from "./dial-string";
 
-export { toDialString };
+export { INTERNET_ADDRESS, toDialString };
 
 const SHORT_CODE = /^\d{1,6}$/;
 /** The usual ways of dialling abroad, which people keep in their contacts after they move. */
 const EXIT_CODE = /^(?:00|011)(?=[1-9])/;
 /** Hides or shows the caller's own number for one call. The person called is the same. */
 const CALLER_ID_PREFIX = /^(?:\*67|\*82|[#*]31#)(?=\+?\d{7,}$)/;
-const INTERNET_ADDRESS = /^[^\s@]+@[^\s@]+$/;
 
 export function countryOf(region: string | undefined): CountryCode | undefined {
   const country = region?.toUpperCase();
@@ -48,7 +47,7 @@ export function numberKeyOf(number: string | null, region: string | undefined): 
 /** National form at home, international form abroad, and as written when it is neither. */
 export function formatNumber(number: string, region: string | undefined): string {
   const [, dialled = "", extension] = /^([^,;]*)(?:,(\d+))?$/.exec(toDialString(number)) ?? [];
-  const parsed = INTERNET_ADDRESS.test(number) ? undefined : parse(dialled, region);
+  const parsed = parse(dialled, region);
   if (!parsed) return number;
   const isHome = parsed.countryCallingCode === homeCallingCode(region);
   const formatted = isHome ? parsed.formatNational() : parsed.formatInternational();

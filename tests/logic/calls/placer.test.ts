@@ -68,6 +68,12 @@ test("a call that fails says so, keeps its labels and can be tried again at once
   expect(telecom.getSnapshot().calls).toMatchObject([{ labelIds: ["lead"] }]);
 });
 
+test.each(["1234@pbx.example", "sip:911@pbx.example"])("the digits of %s are not dialled", async (number) => {
+  const { placer, live } = await callRig();
+  await expect(placer.place({ number })).rejects.toThrow("internet address");
+  expect(live()).toEqual([]);
+});
+
 test.each([null, "", "+", ",123", "no number"])("%j is refused", async (number) => {
   const { placer, live } = await callRig();
   await expect(placer.place({ number })).rejects.toThrow("no number to call");
