@@ -8,6 +8,9 @@ import { useHomeRegion } from "@/hooks/use-region";
 import { callerHeading } from "@/lib/calls/lines";
 import type { LiveCall } from "@/modules/telecom/types";
 
+/** Past this many characters, smaller type shows more of a name. */
+const LONG_NAME = 28;
+
 interface CallerHeadingProps {
   caller: Pick<LiveCall, "name" | "number"> & Partial<Pick<LiveCall, "photoUri" | "participants" | "isEmergency">>;
   /** Without it there is no picture, and the name is smaller. */
@@ -29,7 +32,12 @@ export function CallerHeading({ caller, avatarSize }: CallerHeadingProps) {
           )}
         </View>
       )}
-      <Text role="heading" variant={large ? "display" : "title"} numberOfLines={2} className="max-w-full text-center">
+      <Text
+        role="heading"
+        variant={large && title.length <= LONG_NAME ? "display" : "title"}
+        numberOfLines={2}
+        className="max-w-full text-center"
+      >
         {title}
       </Text>
       {detail && <Text className={cn("text-center text-muted", large && "text-[17px] leading-[23px]")}>{detail}</Text>}

@@ -23,7 +23,7 @@ export function LineRow({ line, canHangUp, children }: LineRowProps) {
   return (
     <View className="min-h-14 flex-row items-center gap-3 self-stretch rounded-2xl bg-ink/[0.07] py-1 pl-3 pr-1">
       <Avatar name={line.name} size={36} />
-      <View className="flex-1">
+      <View className="flex-1 pr-2">
         <Text variant="name" numberOfLines={1}>
           {who}
         </Text>

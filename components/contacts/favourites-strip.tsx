@@ -13,15 +13,10 @@ import { useTone } from "@/hooks/use-theme";
 function Favourite({ id, name, photoUri, phones: [phone] }: Pick<Contact, "id" | "name" | "photoUri" | "phones">) {
   const placeCall = usePlaceCall();
   const { onFill } = useTone("success");
+  const [first, ...rest] = name.split(" ");
   const open = () => router.navigate(`/contacts/${id}`);
   return (
-    <Pressable
-      role="button"
-      aria-label={phone ? `Call ${name}` : name}
-      onPress={phone ? () => placeCall({ number: phone.number }) : open}
-      onLongPress={open}
-      className="w-20 items-center gap-1.5 px-1 py-2 active:opacity-60"
-    >
+    <View className="w-[88px] items-center gap-1.5 px-1 py-2">
       <View>
         <Avatar name={name} photoUri={photoUri} size={56} />
         {phone && (
@@ -30,10 +25,22 @@ function Favourite({ id, name, photoUri, phones: [phone] }: Pick<Contact, "id" |
           </View>
         )}
       </View>
-      <Text variant="hint" numberOfLines={2} className="text-center font-medium leading-[15px] text-ink">
-        {name}
-      </Text>
-    </Pressable>
+      {/* A line each, since a long first name would otherwise break in the middle. */}
+      <View aria-hidden className="self-stretch">
+        {[first, rest.join(" ")].map((words, line) => (
+          <Text key={line} variant="hint" numberOfLines={1} className="text-center font-medium leading-[15px] text-ink">
+            {words}
+          </Text>
+        ))}
+      </View>
+      <Pressable
+        role="button"
+        aria-label={phone ? `Call ${name}` : name}
+        onPress={phone ? () => placeCall({ number: phone.number }) : open}
+        onLongPress={open}
+        className="absolute inset-0 rounded-2xl active:bg-page/40"
+      />
+    </View>
   );
 }
 

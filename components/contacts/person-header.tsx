@@ -1,8 +1,10 @@
 import { router } from "expo-router";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
+import { cn } from "@/components/ui/cn";
 import { OptionGroup, OptionLink } from "@/components/ui/options";
 import { Text } from "@/components/ui/text";
 import { useAction } from "@/hooks/use-action";
@@ -18,45 +20,62 @@ import { contactEngine } from "@/runtime/contacts";
 import { ContactsPrompt } from "./contacts-prompt";
 import { SpeedDialOption } from "./speed-dial-option";
 
-export function PersonHeader({ party, contact, toDial }: Person) {
+/** With a `reminder`, the name takes one row and the buttons step back, so that the promise leads the page. */
+export function PersonHeader({ party, contact, toDial, reminder }: Person & { reminder?: ReactNode }) {
   const region = useHomeRegion();
   const placeCall = usePlaceCall();
   const canReadContacts = useContactsPrompt() === null;
   const save = useAction(contactEngine.offerToSave);
   const { number, contactId } = party;
   const params = { ...(contactId && { contactId }), ...(number && { number }) };
+  const align = reminder ? "text-left" : "text-center";
   const subtitle = contact ? contact.company : "Unknown";
 
   return (
     <View className="gap-4 px-4 pt-4">
-      <View className="items-center gap-0.5">
-        <Avatar name={party.name} photoUri={contact?.photoUri} size={88} />
-        <Text role="heading" aria-level={2} variant="title" selectable className="mt-2 max-w-full text-center">
-          {partyTitle(party, region)}
-        </Text>
-        {subtitle && <Text className="text-center text-muted">{subtitle}</Text>}
-      </View>
-      <View className="gap-2">
-        {toDial.number && (
-          <Button label="Call" icon="call" tone="success" className="min-h-14" onPress={() => placeCall(toDial)} />
-        )}
-        <View className="flex-row gap-2">
-          <Button
-            label="Add note"
-            icon="edit-note"
-            look="tinted"
-            tone="violet"
-            className="flex-1"
-            onPress={() => router.navigate({ pathname: "/notes/new", params })}
-          />
-          <Button
-            label="Add task"
-            icon="add-task"
-            look="tinted"
-            className="flex-1"
-            onPress={() => router.navigate({ pathname: "/tasks/new", params })}
-          />
+      <View className={cn("items-center gap-3", reminder && "flex-row")}>
+        <Avatar name={party.name} photoUri={contact?.photoUri} size={reminder ? 52 : 88} />
+        <View className={reminder ? "flex-1" : "self-stretch"}>
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="title"
+            selectable
+            numberOfLines={reminder ? 2 : undefined}
+            className={align}
+          >
+            {partyTitle(party, region)}
+          </Text>
+          {subtitle && <Text className={cn("text-muted", align)}>{subtitle}</Text>}
         </View>
+      </View>
+      {reminder}
+      <View className="flex-row flex-wrap gap-2">
+        {toDial.number && (
+          <Button
+            label="Call"
+            icon="call"
+            tone="success"
+            look={reminder ? "tinted" : "solid"}
+            className={reminder ? "grow px-2" : "min-h-14 w-full"}
+            onPress={() => placeCall(toDial)}
+          />
+        )}
+        <Button
+          label="Add note"
+          icon="edit-note"
+          look="tinted"
+          tone="violet"
+          className="grow px-2"
+          onPress={() => router.navigate({ pathname: "/notes/new", params })}
+        />
+        <Button
+          label="Add task"
+          icon="add-task"
+          look="tinted"
+          className="grow px-2"
+          onPress={() => router.navigate({ pathname: "/tasks/new", params })}
+        />
       </View>
       {!contact && <ContactsPrompt />}
       {number && (

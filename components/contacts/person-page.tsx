@@ -15,7 +15,7 @@ function FavouriteStar({ contact: { id, isFavourite } }: { contact: ShownContact
   return (
     <IconButton
       icon={isFavourite ? "star" : "star-border"}
-      tone={isFavourite ? "warning" : "slate"}
+      tone={isFavourite ? "primary" : "slate"}
       label={isFavourite ? "Remove from favourites" : "Add to favourites"}
       onPress={() => choose.run(id, !isFavourite)}
     />
@@ -23,12 +23,8 @@ function FavouriteStar({ contact: { id, isFavourite } }: { contact: ShownContact
 }
 
 function PersonDetails({ person, taskId }: { person: Person; taskId?: string }) {
-  const header = (
-    <>
-      {taskId && <DueReminderCard taskId={taskId} className="mx-4 mt-4" />}
-      <PersonHeader {...person} />
-    </>
-  );
+  const reminder = taskId ? <DueReminderCard taskId={taskId} /> : undefined;
+  const header = <PersonHeader {...person} reminder={reminder} />;
   return <PersonHistory party={person.party} numberKeys={person.numberKeys} header={header} />;
 }
 

@@ -67,10 +67,14 @@ export function ActionItemCard({ draft, shown, planned }: ActionItemCardProps) {
       <Checkbox label={`Add as task: ${title}`} checked={tapped ?? added} onChange={tick} />
       <View className="flex-1">
         <ItemTitle title={title} onChange={(typed) => correct.run({ title: typed })} />
-        <Text variant="hint" numberOfLines={3} pointerEvents="none" className="-mt-2.5">
+        <Text variant="hint" numberOfLines={3} pointerEvents="none" className="-mt-2">
           {isTemplateKey(item.key) ? "From the template" : `“${item.source}”`}
-          {standing && <Text variant="hint" className="font-semibold text-success-ink">{`  ${standing}`}</Text>}
         </Text>
+        {standing && (
+          <Text variant="hint" className="mt-0.5 font-semibold text-success-ink">
+            {standing}
+          </Text>
+        )}
         <View className="flex-row items-center gap-2">
           <Pressable
             role="button"
@@ -83,9 +87,12 @@ export function ActionItemCard({ draft, shown, planned }: ActionItemCardProps) {
               {when}
             </Text>
           </Pressable>
-          <View className="items-end gap-1 pb-2 pt-1">
-            <Tag label={kind.word} tone={kind.tone} />
-            {item.owner === "them" ? <Tag label="Their promise" tone="warning" /> : <Tag label="Mine" />}
+          <View>
+            {item.owner === "them" ? (
+              <Tag label="Their promise" tone="warning" />
+            ) : (
+              <Tag label={kind.word} tone={kind.tone} />
+            )}
           </View>
         </View>
       </View>

@@ -44,7 +44,7 @@ export function ItemTitle({ title, onChange }: ItemTitleProps) {
       role="button"
       aria-label={`Edit title: ${title}`}
       onPress={() => setTyped(title)}
-      className="min-h-12 justify-center py-1.5 active:opacity-60"
+      className="min-h-12 justify-center py-2.5 active:opacity-60"
     >
       <Text className="font-semibold leading-[20px]">{title}</Text>
     </Pressable>

@@ -18,8 +18,6 @@ export function PreviousNote({ draft }: { draft: OpenDraft }) {
   return (
     <Pressable
       role="button"
-      aria-label="What you wrote last time"
-      accessibilityHint={noteLine(note)}
       aria-expanded={whole}
       onPress={() => setWhole(!whole)}
       className="min-h-12 justify-center rounded-r-[10px] border-l-[3px] border-violet bg-violet/10 px-3 py-1.5 active:opacity-70"

@@ -2,9 +2,8 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
-import { Card } from "@/components/ui/card";
+import { Card, SectionLabel } from "@/components/ui/card";
 import { Chip, ChipWrap } from "@/components/ui/chip";
-import { cn } from "@/components/ui/cn";
 import { IconTile } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useAction } from "@/hooks/use-action";
@@ -28,23 +27,26 @@ function Postpone({ task, dueAt }: { task: NamedTask; dueAt: Date }) {
     setPicking(false);
   });
   return (
-    <ChipWrap>
-      {SNOOZE_MINUTES.map((minutes) => (
-        <Chip
-          key={minutes}
-          icon="snooze"
-          label={`${minutes} min`}
-          name={`Snooze ${minutes} min`}
-          onPress={() => snooze.run(minutes)}
-        />
-      ))}
-      <Chip icon="event" label="Another time" onPress={() => setPicking(true)} />
+    <View className="-mb-1.5 mt-1">
+      <SectionLabel>Snooze</SectionLabel>
+      <ChipWrap className="justify-between gap-x-1">
+        {SNOOZE_MINUTES.map((minutes) => (
+          <Chip
+            key={minutes}
+            label={`${minutes} min`}
+            name={`Snooze ${minutes} min`}
+            className="px-2.5"
+            onPress={() => snooze.run(minutes)}
+          />
+        ))}
+        <Chip label="Another time" className="px-2.5" onPress={() => setPicking(true)} />
+      </ChipWrap>
       {picking && <ScheduleSheet initial={dueAt} onPick={move.run} onClose={() => setPicking(false)} />}
-    </ChipWrap>
+    </View>
   );
 }
 
-function PromiseCard({ task, dueAt, className }: { task: NamedTask; dueAt: Date; className?: string }) {
+function PromiseCard({ task, dueAt }: { task: NamedTask; dueAt: Date }) {
   const now = useNow();
   const formats = useFormats();
   const placeCall = usePlaceCall();
@@ -58,7 +60,7 @@ function PromiseCard({ task, dueAt, className }: { task: NamedTask; dueAt: Date;
   const lead = !isDue && task.status === "snoozed" ? "Snoozed until" : "Due";
 
   return (
-    <Card className={cn("gap-3", className)}>
+    <Card className="gap-3 px-3.5">
       <View className="flex-row items-center gap-3">
         <IconTile
           name={isDue ? "notifications-active" : "snooze"}
@@ -94,9 +96,7 @@ function PromiseCard({ task, dueAt, className }: { task: NamedTask; dueAt: Date;
 }
 
 /** What a reminder opens: the promise, its note and what to do about it. Nothing once the task is done or gone. */
-export function DueReminderCard({ taskId, className }: { taskId: string; className?: string }) {
+export function DueReminderCard({ taskId }: { taskId: string }) {
   const task = useTask(taskId).data;
-  return task?.dueAt && task.status !== "done" ? (
-    <PromiseCard task={task} dueAt={task.dueAt} className={className} />
-  ) : null;
+  return task?.dueAt && task.status !== "done" ? <PromiseCard task={task} dueAt={task.dueAt} /> : null;
 }

@@ -26,6 +26,8 @@ import { TYPE_CHOICES } from "./task-types";
 
 type FieldProps = { form: UseFormReturn<TaskFormValues> };
 
+const NOBODY_CHOSEN = "Choose a contact or a number";
+
 const PRIORITIES = [
   { value: "high", label: "High" },
   { value: "normal", label: "Normal" },
@@ -75,7 +77,7 @@ export function ContactField({ form }: FieldProps) {
       <View className="flex-row">
         <Pressable
           role="button"
-          aria-label={`Contact: ${who || "nobody"}`}
+          aria-label={`Contact: ${who || NOBODY_CHOSEN}`}
           onPress={() => setPicking(true)}
           className={cn(
             FIELD_BOX,
@@ -85,7 +87,7 @@ export function ContactField({ form }: FieldProps) {
         >
           <Icon name="person" />
           <Text variant="label" numberOfLines={1} className={cn("flex-1", !who && "font-normal text-muted")}>
-            {who || "Choose a contact or a number"}
+            {who || NOBODY_CHOSEN}
           </Text>
         </Pressable>
         {who !== "" && (

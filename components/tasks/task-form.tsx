@@ -54,7 +54,7 @@ export function TaskForm({ task, party }: { task: Task | null; party: Party }) {
     <Page
       title={task ? "Edit task" : "New task"}
       actions={deleteButton}
-      footer={<Button label="Save" onPress={save.run} />}
+      footer={<Button label="Save" icon="check" onPress={save.run} />}
     >
       <ScrollBody className="gap-4">
         <TitleField form={form} />

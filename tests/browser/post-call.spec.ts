@@ -119,7 +119,12 @@ test("a note begun in the call carries on after it, and shows on the next call",
   await expect(phone.tab("Dialer")).toBeVisible();
 
   await phone.takeCall();
-  await expect(phone.button("What you wrote last time")).toContainText("Boiler is 12 years old");
+  await expect(
+    phone
+      .text(/^Last time/)
+      .first()
+      .locator(".."),
+  ).toContainText("Boiler is 12 years old");
   await expect(phone.note).toHaveValue("");
   await expect(page.getByRole("link", { name: /Mara Quill/ })).toBeVisible();
 });
