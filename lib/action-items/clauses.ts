@@ -57,6 +57,7 @@ function repeats(first: ReadClause, second: ReadClause): boolean {
   if (a?.implied && a.owner === "them" && b?.kind === "followup" && b.topic.length === 0) return true;
   if (!a || !b || a.owner !== b.owner || (first.due && second.due && !a.implied)) return false;
   const sameTopic = b.topic.length === 0 || b.topic.some((word) => a.topic.includes(word));
+  if (b.standsIn) return true;
   if (a.implied) return sameTopic && a.kind === b.kind;
   return (
     a.kind === b.kind && a.kind !== "todo" && b.topic.length === 0 && (a.owner === "me" || second.joint !== "stop")
@@ -79,6 +80,7 @@ function continues(action: ReadClause, next: ReadClause, isAdjacent: boolean): b
       action.action?.kind === "todo" &&
       (!isAdjacent || next.action.topic.includes("and"))
     );
+  if (action.action?.kind === "callback" && next.action.isPurpose && !next.due) return true;
   if (next.joint !== "and" || !isAdjacent || next.action.owner !== action.action?.owner || (action.due && next.due))
     return false;
   if (action.action.kind === "callback") return next.action.mayBePurpose && !next.due;
@@ -125,6 +127,8 @@ function append(text: string, clauses: ReadClause[], next: ReadClause): void {
         ? { ...previous.due, when: { ...previous.due.when, ...next.due.when } }
         : (next.due ?? previous.due);
     clauses.splice(-1, 1, { ...next, start: previous.start, joint: previous.joint, action, due });
+  } else if (previous && fits(previous) && explains(text, previous, next)) {
+    clauses.splice(-1, 1, { ...next, start: previous.start, joint: previous.joint });
   } else clauses.push(next.action?.looksBack && !next.due ? { ...next, due: previous?.due ?? null } : next);
 }
 
@@ -133,6 +137,12 @@ function joinsAhead(previous: ReadClause, next: ReadClause): boolean {
   if (previous.action) return repeats(previous, next);
   if (next.action?.looksBack && !next.due && previous.due) return true;
   return (previous.role === "time" || previous.role === "condition") && next.joint !== "stop";
+}
+
+/** "Reissue it" means nothing in a task without the words before it. */
+function explains(text: string, previous: ReadClause, next: ReadClause): boolean {
+  if (previous.action || next.action?.kind !== "todo" || next.action.owner !== "me") return false;
+  return next.action.isSequel && !text.slice(previous.end, next.start).includes("\n");
 }
 
 /** A line such as "Tomorrow:" dates the actions listed under it, up to a blank line. */

@@ -35,8 +35,12 @@ export interface Action {
   topic: string[];
   /** After "call Jo and", it would say what the call is for. */
   mayBePurpose: boolean;
+  /** It would do so after a comma too: "call the office, ask for Jo". */
+  isPurpose: boolean;
   /** Its object is "it" or "me", so after "and" it finishes the action before. */
   isSequel: boolean;
+  /** It only stands for the action before: "do it today". */
+  standsIn: boolean;
   /** It is due "then", at a time that the clause before gave. */
   looksBack: boolean;
 }
@@ -57,6 +61,7 @@ export interface Reading {
 
 const WITHDRAWAL =
   /^(?:(?:actually|no|oh|ok|wait|,) )*(?:done|sorted|already done|now done|all done|did it|scratch that|never mind|nvm|cancel that|forget (?:it|that)|no need|not needed|do not bother|no longer needed|✓) $/;
+const WAITING = /^(?:(?:i|we) )?(?:will )?(?:(?:give|leave) (?:it|him|her|them)|wait|hold off)(?: until)? $/;
 const PREAMBLE =
   /^(?:in the meantime|first of all|after that|by the way|as well|at some point|to do :|action (?:items? )?:|one more thing|1 more thing|note to self|if (?:so|not|needed)) /;
 
@@ -85,7 +90,7 @@ function roleOf({ words, lead }: Phrase, hasTime: boolean): Role {
     words.every((word) => isPadding(word) || /^[\d:.]+$/.test(word.plain))
   )
     return "correction";
-  if (hasTime && words.every(isPadding)) return "time";
+  if (hasTime && (words.every(isPadding) || WAITING.test(lineOf(words, lead, lead + 6)))) return "time";
   if (CONDITIONS.has(plainAt(words, lead)) || /^(?:as soon as|in case) /.test(lineOf(words, lead, lead + 3)))
     return "condition";
   return words.some(({ plain }) => isStatementVerb(plain) || SUBJECT_PRONOUNS.has(plain) || NEGATIONS.has(plain))
@@ -109,7 +114,7 @@ function lendingOf({ words, lead }: Phrase, intent: Intent | null): Reading["len
     !/^(?:spoke|talk)/.test(line) &&
     !/(?:went|gone|straight) to /.test(line);
   const isThinking =
-    /(?:checking|thinking|talking|speaking|looking|discussing|needs to|has to|wants to (?:think|check|talk|discuss)) /.test(
+    /(?:checking|thinking|talking|speaking|looking|discussing|needs to|has to|wants to (?:think|check|talk|discuss)|says|said|reckons) /.test(
       line,
     );
   return {
@@ -134,7 +139,9 @@ function actionOf(text: string, { words }: Phrase, intent: Intent, titleWords: W
   return {
     kind: intent.kind,
     owner: intent.owner,
-    title: /^(?:(?:Try|Call|Ring|Phone)(?: after that| that day| at that time)?|)$/.test(title) ? "Call back" : title,
+    title: /^(?:(?:Try|Call|Ring|Phone)(?: after(?: that|wards)?| that day| at that time| me(?: back)?)?|)$/.test(title)
+      ? "Call back"
+      : title,
     implied: intent.implied ?? false,
     faint: intent.faint ?? false,
     topic: object
@@ -142,15 +149,18 @@ function actionOf(text: string, { words }: Phrase, intent: Intent, titleWords: W
       .filter((plain) => plain !== verb || intent.implied)
       .filter((plain) => !isSmall(plain)),
     mayBePurpose: PURPOSE_VERBS.has(verb),
+    isPurpose: /^ask (?:for|about|if|whether) /.test(lineOf(words, intent.verb, intent.verb + 2)),
     isSequel:
       (!/^(?:head|go|come)$/.test(verb) &&
         object.every((word) => isSmall(word.plain) && !/^(?:him|her)$/.test(word.plain))) ||
       /^(?:\S+ (?:back to )?(?:it|me|us)|(?:send|post|email|drop|get|return) them) /.test(
         lineOf(words, intent.verb, intent.verb + 4),
       ),
-    looksBack: /(?:^| )(?:then|that day|after that|at that time) (?:$|to |about |and |for )/.test(
-      lineOf(words, intent.verb),
-    ),
+    standsIn: /^(?:do|action) (?:it|this|that) $/.test(lineOf(words, intent.verb, intent.verb + 3)),
+    looksBack:
+      /(?:^| )(?:then|that day|after that|(?:call|ring|phone|try|back|him|her) after|at that time) (?:$|to |about |and |for )/.test(
+        lineOf(words, intent.verb),
+      ),
   };
 }
 

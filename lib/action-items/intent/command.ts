@@ -105,6 +105,7 @@ function readsAsCommand({ words, lead, timed, mentionsPast, carry }: Phrase): bo
   const verbClass = verbClassOf(verb);
   const hasObject = DETERMINERS.has(next) || OBJECT_PRONOUNS.has(next);
   if (carry === "their promise" && verbClass && /^(?:me|us)$/.test(next)) return true;
+  if (/^(?:call|ring|phone) (?:right|straight) back /.test(lineOf(words, lead, lead + 3))) return true;
   if (carry === "statement" || (IDIOM.test(lineOf(words, lead, lead + 5)) && !(timed && verb === "drop"))) return false;
   if (
     UNCHANGING_VERBS.has(verb) &&

@@ -1,9 +1,11 @@
-import { ADVERBS, DETERMINERS, HABITS, NEGATIONS, OTHER_PEOPLE, SUBJECT_PRONOUNS, WRITER } from "../lexicon/grammar";
-import { ARRANGING_FORMS, SENDING_FORMS, STATE_VERBS, STATEMENT_VERBS, SUPPLYING_VERBS } from "../lexicon/verbs";
+import { DETERMINERS, HABITS, NEGATIONS, SUBJECT_PRONOUNS, WRITER } from "../lexicon/grammar";
+import { DELIVERABLES } from "../lexicon/nouns";
+import { STATE_VERBS, STATEMENT_VERBS, SUPPLYING_VERBS } from "../lexicon/verbs";
 import { isPastForm, lineOf, plainAt, verbClassOf } from "../text/word-classes";
 import type { Word } from "../text/words";
-import { mayBeVerb } from "./command";
-import { kindAt } from "./kind";
+import { readArrangement } from "./arrangement";
+import { hasPredicate, mayBeVerb } from "./command";
+import { isTheirsUnspoken, mine, skipAdverbs, theirs } from "./owner";
 import type { Intent, Phrase } from "./types";
 
 /** How words before a verb make it something still to be done. */
@@ -35,55 +37,8 @@ const PROMISED_STATE =
 const EMPTY_PROMISE =
   /^(?:(?:see|take) (?:how|what|it from)|go (?:with|elsewhere|up|down|ahead $)|take (?:about |around |a few |a while|\d|ages|time)|leave it|pass $|do $|do it (?:him|her|them)sel|have (?:a think|to think|to wait)|not |get (?:worse|better|cold|busy)|be (?:travel|work|mov|stay|leav|us|go|driv|fly)\w*ing|shop around|look elsewhere|start (?:at|from) [£$€]|work (?:from|for|fine|$))/;
 const IF_EVER =
-  /(?:if|when|should) (?:\S+ ){0,2}(?:ever|needs?|needed|anything|interested|ready|changes?|wants?|worse\w*|required|necessary|problems?|issues?) /;
+  /whenever |at some point |(?:if|when|should) (?:\S+ ){0,2}(?:ever|needs?|needed|anything|interested|ready|changes?|wants?|worse\w*|required|necessary|problems?|issues?) /;
 const REPORTING = /(?:^| )(?:said|says|promised|told|agreed|confirmed) /;
-const FOR_WRITER = /^(?:\S+ ){1,4}?(?:me|us) /;
-
-function skipAdverbs(words: Word[], from: number, step: 1 | -1): number {
-  let at = from;
-  while (ADVERBS.has(plainAt(words, at)) || (step < 0 && /^(?:is|are|am|have|has|do|will)$/.test(plainAt(words, at))))
-    at += step;
-  return at;
-}
-
-const mine = (words: Word[], verb: number): Intent => ({
-  kind: kindAt(words, verb),
-  owner: "me",
-  verb,
-  titleFrom: verb,
-});
-
-function theirs({ words, lead }: Phrase, verb: number, subject: number): Intent {
-  if (subject < lead) return { kind: "followup", owner: "them", verb, titleFrom: lead, titleLead: "They" };
-  // Dictation can put a long preamble before the subject.
-  const isFar = subject - lead > 4;
-  const titleFrom = isFar ? subject - Number(DETERMINERS.has(plainAt(words, subject - 1))) : lead;
-  return { kind: "followup", owner: "them", verb, titleFrom };
-}
-
-/** With no subject, "will call back" is the writer's unless the words around it say otherwise. */
-function isTheirsUnspoken({ words, carry }: Phrase, verb: number, subject: number): boolean {
-  const line = lineOf(words, verb);
-  if (
-    FOR_WRITER.test(line) ||
-    /^(?:revert|come back (?:with|to)|be in touch|speak (?:to|with) (?:his|her|their)) /.test(line)
-  )
-    return true;
-  if (
-    kindAt(words, verb) === "followup" ||
-    plainAt(words, verb) === "try" ||
-    words
-      .slice(verb + 1, verb + 4)
-      .some((word) => OTHER_PEOPLE.has(word.plain) && (word.plain !== "them" || kindAt(words, verb) === "callback"))
-  )
-    return false;
-  return (
-    carry === "their subject" ||
-    carry === "their promise" ||
-    carry === "statement" ||
-    plainAt(words, subject) === "says"
-  );
-}
 
 function isRealAction(words: Word[], verb: number, isTheirs: boolean, timed: boolean): boolean {
   const plain = plainAt(words, verb);
@@ -120,7 +75,7 @@ function readMarked(phrase: Phrase, force: Force, marker: number, afterMarker: n
     return null;
   if (force === "reminder") {
     const isBareThing =
-      /^(?:remind|do not forget)/.test(lineOf(words, marker, marker + 3)) &&
+      /^(?:remind|do not (?:forget|let))/.test(lineOf(words, marker, marker + 3)) &&
       !NEGATIONS.has(plain) &&
       !SUBJECT_PRONOUNS.has(plain);
     const followsTo = plainAt(words, afterMarker - 1) === "to";
@@ -159,6 +114,18 @@ function readMarked(phrase: Phrase, force: Force, marker: number, afterMarker: n
   if (force === "offer" && !(timed && (isWriter ? subject !== "" : SUPPLYING_VERBS.has(plain)))) return null;
   if (force === "assignment") {
     const head = words.slice(lead, marker);
+    // "40 menus to print" names a job, and "parents to sign" who is to do one.
+    const isThing = DELIVERABLES.has(subject) || (head.length <= 3 && /^\d+$/.test(plainAt(words, lead)));
+    if (
+      isThing &&
+      verbClassOf(plain) &&
+      verb === words.length - 1 &&
+      !/^(?:follow|come|go)$/.test(plain) &&
+      !hasPredicate(head, 0) &&
+      !isPastForm(plainAt(words, lead)) &&
+      !head.some((word) => NEGATIONS.has(word.plain))
+    )
+      return { ...mine(words, verb), titleFrom: lead };
     const isBareSubject =
       head.length <= 4 &&
       head.every(
@@ -205,48 +172,6 @@ function readMarked(phrase: Phrase, force: Force, marker: number, afterMarker: n
     return null;
   if (/^(?:it|that|this|there)$/.test(subject) && !/^(?:be|arrive|ship|come|go|land)$/.test(plain)) return null;
   return theirs(phrase, verb, subjectAt);
-}
-
-/** "She's sending it over" and "seeing him Tuesday". */
-function readArrangement(phrase: Phrase, verb: number): Intent | null {
-  const { words, lead, timed } = phrase;
-  const plain = plainAt(words, verb);
-  if (!SENDING_FORMS.has(plain) && !(timed && ARRANGING_FORMS.has(plain))) return null;
-  const subjectAt = skipAdverbs(words, verb - 1, -1);
-  const head = lineOf(words, lead, verb);
-  if (
-    /(?:^| )(?:was|were|been|not|no|keeps?|kept|needs?|wants?|requires?|for|about|of|from|by|after|before|without|stop|always|trouble|problems?|likes?|prefers?|the|a) $/.test(
-      head,
-    )
-  )
-    return null;
-  if (verb - lead > 3 && subjectAt === verb - 1) return null;
-  if (
-    words.slice(lead, verb).some((word) => isPastForm(word.plain) && word.plain !== "said") ||
-    words
-      .slice(verb + 1, verb + 3)
-      .some((word) => isPastForm(word.plain) || /^(?:is|was|address|list)$/.test(word.plain))
-  )
-    return null;
-  if (
-    /^(?:meeting|fitting|booking|filing|shipping|signing|wiring)$/.test(plain) &&
-    subjectAt === verb - 1 &&
-    !(head === "" ? verb + 1 < words.length : DETERMINERS.has(plainAt(words, verb + 1)))
-  )
-    return null;
-  const isWriter =
-    subjectAt < lead
-      ? !FOR_WRITER.test(lineOf(words, verb)) &&
-        phrase.carry !== "their subject" &&
-        !/^(?:coming|arriving)$/.test(plain)
-      : WRITER.has(plainAt(words, subjectAt));
-  if (!isWriter) return { ...theirs(phrase, verb, subjectAt), titleLead: undefined };
-  const kind = /^(?:calling|ringing|phoning|trying)$/.test(plain)
-    ? "callback"
-    : /^(?:chasing|following)$/.test(plain)
-      ? "followup"
-      : "todo";
-  return { kind, owner: "me", verb, titleFrom: verb };
 }
 
 /** Something that the writer or the other party says will be done: "I'll ring", "need to send", "Jo to confirm". */

@@ -13,7 +13,9 @@ const WANTS_THING = new RegExp(`(?:^| )${WANTS} (?!to )`);
 const CALL_NOTED =
   /^(?:next )?(?:call back|call|follow up) (?:is )?(?:requested|needed|required|wanted|due|set|booked|scheduled|arranged|agreed) /;
 const NEEDS_DOING =
-  /(?:^| )(?:(?:needs?|wants?|requires?) (?:\S+ ){0,3}?(?!\w*thing|pricing|funding|parking|training|building|morning|evening|ceiling|wedding)\w{2,}ing (?=$|up|out|off|over|back|in|to|for|before|and|at|on|with|again)|(?:(?:needs?|has|have|got) to|must|^(?:\S+ ){0,4}to) (?:be (?:\w+ed|sent|done|paid|made|in|out|back|put|set|written)|go(?: out| in| off| to| back|(?= $))) |(?:still )?(?:to do|outstanding to send) $)/;
+  /(?:^| )(?:(?:needs?|wants?|requires?) (?:\S+ ){0,3}?(?!\w*thing|pricing|funding|parking|training|building|morning|evening|ceiling|wedding)\w{2,}ing (?=$|up|out|off|over|back|in|to|for|before|and|at|on|with|again)|(?:(?:needs?|has|have|got) to|must|^(?:\S+ ){0,4}to) (?:be (?:\w+ed|sent|done|paid|made|in|out|back|put|set|written)|go(?: out| in| off| to| back|(?= $))) |\S+ (?:still )?(?:to do|outstanding to send) $)/;
+const GOOD_TIME =
+  /(?:^| )(?:(?:best|good|better) (?:time )?to (?:call|ring|phone|reach)|(?:free|available) for a call) /;
 const WAITING =
   /(?:^| )(?:waiting (?:on|for|to hear)|awaiting|expect(?:ing)? (?:a|an|the|his|her|their|to hear|\w+ from|payment|delivery)|should hear) /;
 const PROMISED = /(?:^| )(?:promised|promises|owes (?:me|us)) /;
@@ -34,12 +36,13 @@ function readCallRequest({ words, lead }: Phrase, line: string): Intent | null {
     /^(?:\S+ )*?(?:call|ring|phon|follow|chas|rung|contacted)\S* (?:back |up )?(?:is )?(?:requested |needed |required |wanted |due |set |booked |scheduled |arranged |agreed )?/.exec(
       lineOf(words, verb),
     ) ?? [];
+  const afterRequest = verb + wordsIn(request);
   const isChase = /follow|chas/.test(request);
   return {
     kind: isChase ? "followup" : "callback",
     owner: "me",
     verb,
-    titleFrom: verb + wordsIn(request),
+    titleFrom: plainAt(words, afterRequest) === "from" ? words.length : afterRequest,
     titleLead: isChase ? "Follow up" : "Call back",
   };
 }
@@ -55,6 +58,8 @@ function readWantedThing({ words, lead, hasDeadline }: Phrase, line: string): In
   const isOwnNeed = /^(?:(?:i|we) )?(?:still )?need /.test(line);
   if (isOwnNeed && / (?:from|off) /.test(line))
     return { kind: "followup", owner: "them", verb: lead, titleFrom: lead + after, titleLead: "Get", implied: true };
+  if (/ (?:emailed|sent|resent|posted|mailed|faxed|sending|resending) /.test(line))
+    return { kind: "todo", owner: "me", verb: lead + after, titleFrom: lead, implied: true };
   if (!isDeliverable && !isOwnNeed)
     return { kind: "todo", owner: "me", verb: lead + after, titleFrom: lead, implied: true, faint: true };
   return {
@@ -114,6 +119,8 @@ export function readImplied(phrase: Phrase): Intent | null {
   const whole = { verb: lead, titleFrom: lead };
   const request = readCallRequest(phrase, line);
   if (request) return request;
+  if (timed && GOOD_TIME.test(line))
+    return { kind: "callback", owner: "me", verb: words.length - 1, titleFrom: words.length, implied: true };
   if (NEEDS_DOING.test(line)) {
     const kind = / (?:calling|ringing|phoning|called|rung) /.test(line)
       ? "callback"

@@ -23,7 +23,8 @@ const CHASING = [
   /^(?:follow (?:\S+ )?up|chase|nudge|ping|touch base|circle back|loop back|reach (?:back )?out|reconnect|revisit|re-?engage|catch up|hassle|prod|poke|bug) /,
   /^check (?:in|back|up|on|again|progress|status|how|(?:if |whether |that )?(?:he|she|they)) /,
   /^check (?:\S+ ){1,4}(?:arrived|received|landed|cleared|paid|came|went|got) /,
-  /^(?:keep (?:on top|after|on at|an eye|tabs|chasing|in touch)|stay on|see (?:how|where|if (?:he|she|they))|get in touch|get an update|pick (?:this|it) (?:back up|up again)) /,
+  /^(?:keep (?:on top|after|on at|an eye|tabs|chasing|in touch)|stay on|see (?:how|where|if (?:he|she|they))|get in touch|get back to(?!.* with )|drop \S+ a line|get an update|pick (?:this|it) (?:back up|up again)) /,
+  /^send (?:\S+ )?an? (?:\S+ )?(?:reminder|chaser|nudge) /,
   /^remind (?!me |myself )/,
   /^give (?:\S+ ){1,3}a (?:nudge|prod|chase) /,
 ];

@@ -76,5 +76,6 @@ export const CORRECTIONS = wordSet("no wait actually sorry mean make rather scra
 /** Padding around a time or a correction that stands alone. */
 export const TIME_PADDING = wordSet(`
   ok okay so and or but then it that i to at by on for the about around maybe ideally preferably please latest sharp
-  best is if possible poss due deadline say says said he she they not oh um er sometime anytime any time prefers needed , - :
+  best is if possible poss due deadline say says said he she they not oh um er sometime anytime any time prefers needed
+  should be hopefully probably expected eta reckon reckons , - :
 `);

@@ -10,6 +10,7 @@ export const DELIVERABLES = wordSet(`
   memo notice plan schedule rota roster listing flyer newsletter artwork mockup presentation questionnaire waiver
   disclosures addendum returns accounts payslips manifest cheque payment deposit numbers comments notes paperwork
   comps valuation feedback offer reply response answer update terms sow nda po pack bundle brief mockups renewal
+  letters receipts certificates certs menus drafts refunds referrals scripts bids applications flyers agreements sheets
 `);
 
 /** With a time and nothing else, one of these is somewhere to be. */

@@ -26,7 +26,7 @@ export const SHORTHAND = meaningsOf({
   send: "snd",
   follow: "folow follw flw",
   quote: "qte",
-  check: "chk chek",
+  check: "chk chek ck",
   email: "e-mail eml emal",
   text: "txt",
   message: "msg",
@@ -44,6 +44,7 @@ export const SHORTHAND = meaningsOf({
   payment: "pmt pymt",
   documents: "docs",
   received: "rcvd recd rec'd",
+  requested: "req'd reqd",
   should: "shd shld",
   "going to": "gonna",
   "got to": "gotta",
@@ -114,6 +115,9 @@ export const VARIANTS = meaningsOf({
   april: "apr",
   july: "jul",
 });
+
+/** Typed with this capital, these are people and not shorthand. */
+export const SHORT_NAMES = wordSet("Cal Eve Em Tomo");
 
 /** Also read when two letters are swapped or, in the longer ones, when one is missing. */
 export const OFTEN_MISTYPED = wordSet(`

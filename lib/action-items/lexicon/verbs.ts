@@ -39,7 +39,7 @@ export const TWO_WAY_VERBS = wordSet(`
   sign sms sketch source stop strip supply swap swing switch sync tag text tighten touch track transfer trim turn type
   install debrief decant discharge dispute exchange expense format frame iron launch listen page patch pester poke prod recap
   register relist rig scrap shift slot splice split square stick tee tweet unplug void weed
-  update upgrade visit void wash whatsapp wire wrap zap bell flick head come pass action dictate redline tow
+  update upgrade visit void wash whatsapp wire wrap zap bell flick head come pass action dictate redline tow top
 `);
 
 /** Mostly nouns or names. They need "the", "him" or the like after them, or a time. */

@@ -39,7 +39,7 @@ const SURE_COMMAND =
 const OBLIGATION = /^(?:(?:need|remember|got) to|remind me|do not forget|must|please|no need|do not) /;
 const OWN_WILL = /^will (?:call|ring|phone|try|send|email|text|chase|follow|check|get|let) /;
 const PROMISE_AHEAD = /^(?:\S+ ){1,3}?(?:will|(?:is |are )?going to|promised|said|says|needs|wants|is \w+ing) /;
-const NEW_SUBJECT = /^(?:the|his|her|their|my|our) (?:\S+ ){1,2}(?:will|needs|(?:is|are) \w+ing) /;
+const NEW_SUBJECT = /^(?:the|his|her|their|my|our) (?:(?!and )\S+ ){1,2}(?:will|needs|(?:is|are) \w+ing) /;
 const CORRECTION = /^(?:make|change|scratch) (?:it|that) (?!sure)/;
 
 function isPause(words: Word[], at: number): boolean {

@@ -2,7 +2,7 @@ import { ABBREVIATIONS, SOFT_ABBREVIATIONS } from "../lexicon/spellings";
 import type { Clause } from "../types";
 import { isStatementVerb, verbClassOf } from "./word-classes";
 
-const STOP = /[\n•◦▪●‣·;…]|[.!?]+|(?:^| )\(?\d\)(?= )/g;
+const STOP = /[\n•◦▪●‣·;…]|[.!?]+(?!\w{1,20}=)|(?:^| )\(?\d\)(?= )/g;
 const LIST_MARK = /^\s*(?:[-*>–—]+\s*|\(?\d{1,2}[.)]\s*(?=[a-z])|[a-e]\)\s+|\[ ?\]\s*)?/i;
 const WEB_ENDING = /^(?:com|co|org|net|io|gov|edu|uk|au|nz|ca|ie|app|dev|ai|pdf|docx?|xlsx?|csv|jpe?g|png|zip)\b/i;
 

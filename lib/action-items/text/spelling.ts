@@ -77,7 +77,7 @@ export function spellingOf(typed: string): Spelling | undefined {
 /** Where to cut words that were typed as one, such as "tmrw3pm", "w/Jo", "Mon/Tue" and "mid-morning". */
 export function gluedAt(typed: string): number {
   const head = /^(?:w\/(?=[a-z]{2})|[a-z]+(?=[\d@/:-])|[\d:]+[ap]m(?=[/-][a-z]))/.exec(typed)?.[0];
-  if (!head || /@.*\./.test(typed)) return 0;
+  if (!head || /@.*\.|:\/\//.test(typed)) return 0;
   const separator = typed.charAt(head.length);
   const isTime =
     OTHER_TIME_WORDS.has(head) || WEEKDAYS.includes(head) || /^(?:\d.*|mid|at|by|half|in(?=$))$/.test(head);

@@ -1,4 +1,4 @@
-import { SPOKEN_TENS } from "../lexicon/spellings";
+import { SHORT_NAMES, SPOKEN_TENS } from "../lexicon/spellings";
 import { gluedAt, ordinal, spellingOf } from "./spelling";
 
 export interface Word {
@@ -19,7 +19,7 @@ export const TICK = "✓";
 
 const LETTERS = "a-zA-Z0-9\\u00c0-\\u1fff\\u3040-\\ud7ff";
 const TOKEN = new RegExp(
-  `[wW]/(?= )|\\[[xX]\\]|[£$€#]?[${LETTERS}]+(?:(?:['/:.@&_-]|,(?=\\d{3}\\b))[${LETTERS}]+)*%?|[-=]*>|[,:&+@~|—→/-]|[\\u2600-\\u27bf]|[\\ud83c-\\ud83e][\\udc00-\\udfff]`,
+  `https?://\\S*[\\w/]|[wW]/(?= )|\\[[xX]\\]|[£$€#]?[${LETTERS}]+(?:(?:['/:.@&_-]|,(?=\\d{3}\\b))[${LETTERS}]+)*%?|[-=]*>|[,:&+@~|—→/-]|[\\u2600-\\u27bf]|[\\ud83c-\\ud83e][\\udc00-\\udfff]`,
   "g",
 );
 const SYMBOLS: Record<string, string> = {
@@ -33,20 +33,22 @@ const SYMBOLS: Record<string, string> = {
 };
 const IS_WORD = new RegExp(`^[£$€#&+@~${LETTERS}]`);
 
+/** "9am PT" is Pacific time and no patient, "ask HR" names no hour, and "call Eve" no evening. */
+function onlyLooksShort(typed: string, before: string): boolean {
+  if (/^pt$/i.test(typed)) return /^(?:[\d:.]+(?:[ap]m?)?|[ap]m|noon)$/.test(before);
+  if (/^hr$/i.test(typed)) return !/^(?:\d.*|an?|half|the|next|per)$/.test(before);
+  return SHORT_NAMES.has(typed) && !/day$|^(?:this|tomorrow)$/.test(before);
+}
+
 function addWord(words: Word[], typed: string, start: number): void {
   const lower = typed.toLowerCase();
   const end = start + typed.length;
   const named = lower !== typed && typed !== typed.toUpperCase();
   const spelling = spellingOf(lower);
-  if (spelling) {
-    // "9am PT" is Pacific time, not a patient.
-    const isZone = lower === "pt" && /^(?:[\d:.]+(?:[ap]m?)?|[ap]m|noon)$/.test(words[words.length - 1]?.plain ?? "");
-    if (isZone) words.push({ plain: lower, shown: typed, start, end, named });
-    else {
-      spelling.words.forEach((plain, at) => {
-        words.push({ plain, shown: spelling.spellOut ? plain : at === 0 ? typed : "", start, end, named: false });
-      });
-    }
+  if (spelling && !onlyLooksShort(typed, words[words.length - 1]?.plain ?? "")) {
+    spelling.words.forEach((plain, at) => {
+      words.push({ plain, shown: spelling.spellOut ? plain : at === 0 ? typed : "", start, end, named: false });
+    });
     return;
   }
   if (/^[a-z]+$/.test(lower)) return void words.push({ plain: lower, shown: typed, start, end, named });

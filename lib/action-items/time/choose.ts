@@ -26,7 +26,7 @@ const RESCHEDULING = /(?:^| )(?:move|push|change|reschedule|rebook|switch|shift|
 
 /** "Tell her the van is due Monday" has no due time, but "ring when she is back Monday" has. */
 const isInsideStatement = (lead: string) =>
-  EMBEDDED_STATEMENT.test(lead) && !/(?:^| )(?:when|once|after|if|how) /.test(lead);
+  EMBEDDED_STATEMENT.test(lead) && !/(?:^| )(?:when|once|after|if|how|where|whether) /.test(lead);
 
 const countWords = (text = "") => text.split(" ").length - 1;
 

@@ -208,7 +208,8 @@ export const DAY_RULES: TimeRule[] = [
     pattern: `(?:(the |w/c )?(${DATE}))( of (?:the |this )?month| (?:of )?next month)?`,
     read: ([lead, text = "", month], around) => {
       const date = parseInt(text, 10);
-      const isIntroduced = lead !== undefined || around.followsTime || followsTimePreposition(around);
+      const followsAction = /^(?:in|back|up|again|him|her|them|call|ring|chase)$/.test(around.before);
+      const isIntroduced = lead !== undefined || around.followsTime || followsTimePreposition(around) || followsAction;
       if (
         /^\d+$/.test(text) ||
         !isIntroduced ||

@@ -28,6 +28,11 @@ test("an item has its kind, owner, title, source and due", () => {
   ]);
 });
 
+test("an action on 'it' keeps the words that say what it is, but not their time", () => {
+  const text = "hearing moved to 19 Feb, diarise it";
+  expect(read(text)).toMatchObject([{ title: "Diarise it", source: text, due: null }]);
+});
+
 describe("titles", () => {
   test.each([
     ["f/u w/ billing on 2/5", "Follow up with billing"],
@@ -35,6 +40,15 @@ describe("titles", () => {
     ["ok so I need to pull the usage numbers", "Pull the usage numbers"],
     ["wants a call back at noon", "Call back"],
     ["line engaged try in 10", "Call back"],
+    ["sparky will swing by Thursday", "Sparky will swing by"],
+    ["get them over by 12", "Get them over"],
+    ["waiting for Jo to send the form, she said by Monday", "Waiting for Jo to send the form"],
+    ["pt would like a call from the nurse today", "Call back"],
+    ["Tamsin from HR will send the offer", "Tamsin from HR will send the offer"],
+    ["call Eve tomorrow", "Call Eve"],
+    ["email Cal the invoice", "Email Cal the invoice"],
+    ["send link https://example.com/a?b=1&c=2 tomorrow", "Send link https://example.com/a?b=1&c=2"],
+    ['she said "call me Monday"', "Call back"],
     ["SEND THE QUOTE BY FRIDAY", "Send the quote"],
     ["send the deck 🎉", "Send the deck"],
     ["email jo@example.com the quote", "Email jo@example.com the quote"],
