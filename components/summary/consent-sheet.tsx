@@ -1,6 +1,7 @@
 import { View } from "react-native";
 
-import { Icon } from "@/components/ui/icon";
+import { Card, SectionLabel } from "@/components/ui/card";
+import { Icon, IconTile } from "@/components/ui/icon";
 import { ConfirmSheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useAction } from "@/hooks/use-action";
@@ -20,12 +21,19 @@ export function ConsentSheet({ onClose }: { onClose: () => void }) {
   const agree = useAction(() => summaryEngine.giveConsent().then(onClose));
   return (
     <ConfirmSheet title="Turn on AI summaries?" confirmLabel="Turn on" onConfirm={agree.run} onClose={onClose}>
-      <Text>
-        {server
-          ? `For each summary, these are sent to ${new URL(server.endpoint).host}, where the model ${server.model} reads them:`
-          : "No server is set, so summaries are written on this phone and nothing is sent. They are made from:"}
-      </Text>
+      <Card className="flex-row items-center gap-3 p-3">
+        <IconTile name={server ? "dns" : "smartphone"} tone={server ? "violet" : "success"} />
+        <View className="flex-1">
+          <Text variant="label">{server ? "Sent to a server" : "Written on this phone"}</Text>
+          <Text variant="detail">
+            {server
+              ? `Notes go to ${new URL(server.endpoint).host}, where the model ${server.model} reads them.`
+              : "No server is set, so nothing is sent."}
+          </Text>
+        </View>
+      </Card>
       <View className="gap-1.5">
+        <SectionLabel>{server ? "What is sent" : "What is used"}</SectionLabel>
         {FIELDS.map((field) => (
           <View key={field} className="flex-row items-center gap-2">
             <Icon name="check" size={18} tone="primary" />
@@ -34,8 +42,9 @@ export function ConsentSheet({ onClose }: { onClose: () => void }) {
         ))}
       </View>
       <Text variant="detail">
-        The phone number is never sent, no audio is recorded, and older notes stay where they are. Another server will
-        need your consent again.
+        {server
+          ? "The phone number and older notes are not sent, and no call is recorded. Another server needs your consent again."
+          : "No call is recorded. If you add a server later, you will be asked again."}
       </Text>
     </ConfirmSheet>
   );

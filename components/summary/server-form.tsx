@@ -9,7 +9,7 @@ import { useAction } from "@/hooks/use-action";
 import { useSetting } from "@/hooks/use-settings";
 import { useSummaryServer } from "@/hooks/use-summary";
 import { cleanKey, storeKey } from "@/lib/summary/api-key";
-import { serverRules } from "@/lib/summary/server";
+import { hasConsent, serverRules } from "@/lib/summary/server";
 import { secrets } from "@/runtime/phone/secrets";
 import { settings } from "@/runtime/settings";
 import { showToast } from "@/runtime/toast";
@@ -25,8 +25,9 @@ const FIELDS = [
   {
     name: "key",
     label: "API key",
+    placeholder: "Optional",
     secureTextEntry: true,
-    hint: "Optional, and kept in secure storage. Leave it empty to keep a saved key.",
+    hint: "Kept in secure storage, for this server only. Leave it empty to keep a saved key.",
   },
 ] as const;
 
@@ -43,7 +44,11 @@ export function ServerForm() {
       if (key) await storeKey(secrets, summaryServer, key);
       await settings.update({ summaryServer });
       reset({ ...summaryServer, key: "" });
-      showToast({ message: "The server was saved." });
+      showToast({
+        message: hasConsent(settings.get(), summaryServer)
+          ? "The server was saved."
+          : "The server was saved. Turn on AI summaries to use it.",
+      });
     })(),
   );
 

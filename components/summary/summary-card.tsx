@@ -69,7 +69,8 @@ export function SummaryCard({ draft, callId, justEnded, children }: SummaryCardP
   const summarise = useAction(() => summaryEngine.summarise(callId, draft.flush()));
   const summary = stored?.status === "skipped" && stored.outdated ? null : stored;
   const status = summary?.status;
-  const mayAsk = !summary || status === "skipped" || (status === "done" && summary.outdated);
+  const outdated = status === "done" && summary?.outdated && "The note has changed since this was written.";
+  const whyAskAgain = status === "skipped" ? "The note is empty. Tap a template or write a few words first." : outdated;
 
   return (
     <Card className="gap-3">
@@ -79,7 +80,7 @@ export function SummaryCard({ draft, callId, justEnded, children }: SummaryCardP
           Summary
         </Text>
         <View aria-live="polite">{status && <Tag {...STATUS_TAGS[status]} />}</View>
-        {mayAsk && <Button label="Summarise" look="tinted" onPress={summarise.run} className="-my-1.5" />}
+        {!summary && <Button label="Summarise" look="tinted" onPress={summarise.run} className="-my-1.5" />}
       </View>
       {status === "pending" && consented && <Waiting cause={summary?.cause ?? null} />}
       {status === "failed" && (
@@ -90,11 +91,13 @@ export function SummaryCard({ draft, callId, justEnded, children }: SummaryCardP
           action={{ label: "Retry", onPress: summarise.run }}
         />
       )}
-      {status === "skipped" && (
-        <Text variant="detail">The note is empty. Tap a template or write a few words first.</Text>
-      )}
-      {status === "done" && summary?.outdated && (
-        <Text variant="detail">The note has changed since this was written.</Text>
+      {whyAskAgain && (
+        <View className="flex-row items-center gap-3">
+          <Text variant="detail" className="flex-1">
+            {whyAskAgain}
+          </Text>
+          <Button label="Summarise" look="tinted" onPress={summarise.run} />
+        </View>
       )}
       {status === "done" && summary && <Written summary={summary} />}
       {children}
