@@ -29,7 +29,7 @@ export default function SearchPage() {
             <EmptyState
               icon="search"
               title="Find anything"
-              message="Look through people, calls and all that you wrote."
+              message="People, calls, tasks, reminders, notes and summaries."
             />
           )
         }

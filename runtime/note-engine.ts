@@ -1,5 +1,6 @@
 import type { Region } from "@/lib/action-items/types";
 import type { OpenDraft } from "@/lib/notes/drafts";
+import { partyTitle } from "@/lib/contacts/party";
 import { createNoteEngine } from "@/lib/notes/engine";
 
 import { callEngine } from "./calls";
@@ -22,7 +23,12 @@ export async function leaveNote(draft: OpenDraft): Promise<void> {
   if (callId && (await noteEngine.hasWriteUp(draft))) await callEngine.finishWriteUp(callId);
   if (!first?.dueAt) return;
   const when = locale.getState().formats.moment(first.dueAt, context.now());
-  showToast({ message: others.length > 0 ? `${others.length + 1} callbacks set` : `Callback set for ${when}` });
+  showToast({
+    message:
+      others.length > 0
+        ? `${others.length + 1} callbacks set`
+        : `Callback set for ${when} · ${partyTitle(first, context.region())}`,
+  });
 }
 
 async function settleOpenNotes() {

@@ -11,15 +11,27 @@ import { useSetting } from "@/hooks/use-settings";
 import { useOverdueCallbackCount } from "@/hooks/use-tasks";
 import { useNeutrals, useTone } from "@/hooks/use-theme";
 
-function tab(title: string, icon: IconName) {
+function tab(title: string, icon: IconName, overdue = 0) {
+  const count = overdue > 99 ? "99+" : overdue;
   return {
     title,
-    tabBarAccessibilityLabel: title,
+    tabBarAccessibilityLabel: overdue > 0 ? `${title}, ${count} overdue` : title,
     tabBarIcon: ({ color }: { color: string }) => <Icon name={icon} size={26} color={color} />,
     tabBarLabel: ({ color }: { color: string }) => (
-      <Text maxFontSizeMultiplier={1.2} className="text-[11px] font-semibold leading-[15px]" style={{ color }}>
-        {title}
-      </Text>
+      <>
+        <Text maxFontSizeMultiplier={1.2} className="text-[11px] font-semibold leading-[15px]" style={{ color }}>
+          {title}
+        </Text>
+        {/* After the title, so that it reads in the order of the tab's name. */}
+        {overdue > 0 && (
+          <Text
+            allowFontScaling={false}
+            className="absolute left-1/2 top-1 ml-1 min-w-[18px] rounded-full bg-error-ink px-1 text-center text-[11px] font-bold leading-[18px] text-surface"
+          >
+            {count}
+          </Text>
+        )}
+      </>
     ),
   };
 }
@@ -34,7 +46,6 @@ function OverdueWatch({ onCount }: { onCount: (count: number) => void }) {
 export default function TabsLayout() {
   const { surface, line, muted } = useNeutrals();
   const primary = useTone("primary");
-  const error = useTone("error");
   const [overdue, setOverdue] = useState(0);
   const keypadIsUp = useKeypadIsUp();
   const insets = useSafeAreaInsets();

@@ -3,6 +3,7 @@ import { NotePage } from "@/components/notes/note-page";
 import { ScrollBody } from "@/components/ui/screen";
 import { Loaded } from "@/components/ui/states";
 import { useCallNote } from "@/hooks/use-call-note";
+import { useGivingWay } from "@/hooks/use-giving-way";
 import { useTemplates } from "@/hooks/use-templates";
 import { wentUnanswered } from "@/lib/notes/callbacks";
 import { callEngine } from "@/runtime/calls";
@@ -14,6 +15,7 @@ export function PostCallScreen({ callId }: { callId: string }) {
   const opened = useCallNote(callId);
   // Read beside the call, so that the chips are there in the first frame.
   useTemplates();
+  useGivingWay(callId);
   const data = opened.earlyDraft ? { call: undefined, draft: opened.earlyDraft } : opened.data;
 
   return (

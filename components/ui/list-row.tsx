@@ -36,7 +36,11 @@ export function ListRow(props: ListRowProps) {
       <Body
         role={onPress && "button"}
         onPress={onPress && (() => onPress())}
-        className={cn("min-h-14 flex-1 flex-row items-center gap-3 py-3", onPress && "active:opacity-60")}
+        className={cn(
+          "min-h-14 flex-1 flex-row items-center gap-3 py-3",
+          onPress && "active:opacity-60",
+          after && "pr-1",
+        )}
       >
         {leading}
         <View className="flex-1 gap-0.5">

@@ -48,7 +48,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps) {
               <View collapsable={false} className="pl-5 pr-2 pt-2">
                 <View className="mr-3 h-1 w-9 self-center rounded-full bg-muted/40" />
                 <View className="flex-row items-center">
-                  <Text role="heading" aria-level={2} variant="heading" className="flex-1">
+                  <Text role="heading" aria-level={2} variant="heading" className="flex-1 py-2">
                     {title}
                   </Text>
                   <IconButton icon="close" label="Close" tone="slate" onPress={onClose} />

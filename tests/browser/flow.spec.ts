@@ -40,6 +40,32 @@ test("a call taken straight after Save gets its post-call screen, however slow t
   await expect(phone.button("Save")).toBeVisible();
 });
 
+test("short calls in a row keep their numbers on a slow disk, and only a begun note waits beneath", async ({
+  page,
+  phone,
+}) => {
+  await phone.start({ contacts: [MARA] });
+  await phone.takeCall();
+  await phone.note.fill("Wants the bl");
+  await page.evaluate(() => {
+    const post = Worker.prototype.postMessage;
+    Worker.prototype.postMessage = function (...message) {
+      setTimeout(() => post.apply(this, message), 30);
+    };
+  });
+  for (const last of [1, 2, 3]) {
+    await phone.simulator.ring({ number: `+1 415 555 010${last}` });
+    await phone.button("Answer").click();
+    await phone.simulator.remoteHangUp();
+    await expect(phone.text(`(415) 555-010${last}`)).toBeVisible();
+    await expect(phone.button("Schedule callback")).toBeVisible();
+  }
+  await phone.button("Save").click();
+  await expect(phone.note).toHaveValue("Wants the bl");
+  await phone.button("Save").click();
+  await expect(phone.text("2 calls to write up")).toBeVisible();
+});
+
 test("a time chip tapped in the app's last moment still sets its callback", async ({ page, phone }) => {
   await phone.start({ contacts: [MARA] });
   await phone.takeCall();
