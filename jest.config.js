@@ -1,11 +1,13 @@
-
 /** Renders the screens as Android does, which the browser cannot show. The logic's tests are Vitest's. */
 module.exports = {
   preset: "jest-expo/android",
   roots: ["<rootDir>/tests/android"],
   testMatch: ["**/*.test.tsx"],
+  // Babel compiles each screen on first use, which on a cold cache takes far longer than the test itself.
   testTimeout: 240_000,
-  setupFiles: ["<rootDir>/tests/android/setup.ts"],
+  maxWorkers: 1,
+  verbose: false,
+  fakeTimers: { enableGlobally: true, advanceTimers: true, now: Date.parse("2027-03-03T12:00:00") },
+  setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/tests/android/setup.ts"],
   moduleNameMapper: { "\\.css$": "<rootDir>/tests/android/empty.ts", "^@/(.*)$": "<rootDir>/$1" },
-
 };

@@ -5,9 +5,39 @@ import { memoryStorage } from "../support/handset";
 
 Object.assign(globalThis, { localStorage: memoryStorage(), navigator: { ...globalThis.navigator, language: "en-US" } });
 
+// The testing library would otherwise unmount the app after each test, and warn of every read that finishes by itself.
+process.env.RNTL_SKIP_AUTO_CLEANUP = "true";
+
 const mockPhone = () => jest.requireActual("@/preview/phone");
 
 jest.mock("@/modules/telecom", () => mockPhone().simulatedTelecom.connect());
+jest.mock("@/modules/alarms", () => mockPhone().simulatedReminders.alarms);
+jest.mock("expo-notifications", () => ({
+  ...mockPhone().simulatedReminders.notifications,
+  registerTaskAsync: jest.fn(async () => null),
+}));
+jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
+jest.mock("expo-background-task", () => ({ registerTaskAsync: async () => {}, unregisterTaskAsync: async () => {} }));
+jest.mock("expo-network", () => ({
+  getNetworkStateAsync: async () => ({ isConnected: true }),
+  addNetworkStateListener: () => ({ remove() {} }),
+}));
+jest.mock("expo-file-system", () => ({
+  Paths: {},
+  File: class {
+    exists = false;
+  },
+}));
+jest.mock("expo/fetch", () => ({ fetch: () => Promise.reject(new Error("These tests have no network.")) }));
+jest.mock("expo-audio", () => ({ getRecordingPermissionsAsync: async () => ({ granted: true }) }));
+jest.mock("expo-speech-recognition", () => ({
+  ExpoSpeechRecognitionModule: { isRecognitionAvailable: () => false, supportsOnDeviceRecognition: () => false },
+}));
+jest.mock("expo-constants", () => ({
+  __esModule: true,
+  ...jest.requireActual("expo-constants"),
+  default: { expoConfig: { scheme: "callmanager" }, executionEnvironment: "bare" },
+}));
 jest.mock("expo-contacts", () => mockPhone().simulatedAddressBook.api);
 jest.mock("expo-secure-store", () => mockPhone().simulatedSecureStore);
 jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
@@ -35,3 +65,8 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+jest.mock("react-native-reanimated", () => jest.requireActual("react-native-reanimated/mock"));
+// Only Metro has `require.context`.
+jest.mock("expo-router/_ctx", () => ({
+  ctx: jest.requireActual("expo-router/build/testing-library/require-context-ponyfill").default("./app"),
+}));

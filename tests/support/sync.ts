@@ -14,7 +14,7 @@ import { testContext, testDatabase } from "./database";
 import { memoryStorage, testHandset } from "./handset";
 
 /** expo-crypto's AES calls over Node's. The browser tests open its files with expo-crypto itself. */
-export const cipher = createCipher({
+export const aes = {
   AESEncryptionKey: {
     generate: async (bits) => ({ encoded: async (encoding) => randomBytes(bits / 8).toString(encoding) }),
     import: async (key, encoding) => Buffer.from(key, encoding),
@@ -22,16 +22,18 @@ export const cipher = createCipher({
   AESSealedData: { fromCombined: (bytes) => bytes },
   async aesEncryptAsync(plain, key, { additionalData }) {
     const nonce = randomBytes(12);
-    const aes = createCipheriv("aes-128-gcm", key, nonce).setAAD(additionalData);
-    const sealed = Buffer.concat([nonce, aes.update(plain), aes.final(), aes.getAuthTag()]);
+    const gcm = createCipheriv("aes-128-gcm", key, nonce).setAAD(additionalData);
+    const sealed = Buffer.concat([nonce, gcm.update(plain), gcm.final(), gcm.getAuthTag()]);
     return { combined: async () => new Uint8Array(sealed) };
   },
   async aesDecryptAsync(sealed, key, { additionalData }) {
-    const aes = createDecipheriv("aes-128-gcm", key, sealed.subarray(0, 12)).setAAD(additionalData);
-    aes.setAuthTag(sealed.subarray(-16));
-    return new Uint8Array(Buffer.concat([aes.update(sealed.subarray(12, -16)), aes.final()]));
+    const gcm = createDecipheriv("aes-128-gcm", key, sealed.subarray(0, 12)).setAAD(additionalData);
+    gcm.setAuthTag(sealed.subarray(-16));
+    return new Uint8Array(Buffer.concat([gcm.update(sealed.subarray(12, -16)), gcm.final()]));
   },
-});
+};
+
+export const cipher = createCipher(aes);
 
 export function memoryDrive() {
   const files = new Map();
@@ -46,7 +48,7 @@ export function memoryDrive() {
 }
 
 /** A phone with Premium, its own database and the real sync engine. */
-export async function syncingPhone(drive = memoryDrive(), db = testDatabase()) {
+export async function syncingPhone(drive = memoryDrive(), db = testDatabase(), crypto = aes) {
   const handset = testHandset();
   const context = testContext(handset, db);
   const storage = memoryStorage();
@@ -59,8 +61,8 @@ export async function syncingPhone(drive = memoryDrive(), db = testDatabase()) {
     pick: async () => phone.file,
     erase: async () => void (phone.file = null),
   };
-  const wiring = { cipher, files, drive: () => phone.drive, isInCall: () => phone.inCall, relink: relinkContacts };
-  const engine = createSyncEngine({ ...context, settings, secrets, ...wiring });
+  const wiring = { files, drive: () => phone.drive, isInCall: () => phone.inCall, relink: relinkContacts };
+  const engine = createSyncEngine({ ...context, settings, secrets, cipher: createCipher(crypto), ...wiring });
 
   return Object.assign(phone, {
     engine,
