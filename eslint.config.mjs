@@ -42,8 +42,10 @@ const BROWSER_ONLY = ["**/*.web.{ts,tsx}", "components/preview/**"];
 export default defineConfig([
   { ignores: ["dist", "android", ".cache", ".expo", "test-results", "drizzle/migrations", "expo-env.d.ts"] },
   expoConfig,
+  // Expo's TypeScript settings leave out these two endings.
+  { ...expoConfig.find(({ plugins }) => plugins?.["@typescript-eslint"]), files: ["**/*.{mts,cts}"] },
   {
-    files: ["**/*.{ts,tsx}"],
+    files: ["**/*.{ts,tsx,mts,cts}"],
     rules: { "@typescript-eslint/no-explicit-any": "error", "import/no-named-as-default-member": "off" },
   },
   {

@@ -9,5 +9,10 @@ module.exports = {
   verbose: false,
   fakeTimers: { enableGlobally: true, advanceTimers: true, now: Date.parse("2027-03-03T12:00:00") },
   setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/tests/android/setup.ts"],
-  moduleNameMapper: { "\\.css$": "<rootDir>/tests/android/empty.ts", "^@/(.*)$": "<rootDir>/$1" },
+  moduleNameMapper: {
+    // Jest's resolver misreads the wildcards in chrono-node's exports.
+    "^chrono-node/en$": require.resolve("chrono-node/en"),
+    "\\.css$": "<rootDir>/tests/android/empty.ts",
+    "^@/(.*)$": "<rootDir>/$1",
+  },
 };

@@ -20,6 +20,7 @@ CREATE TABLE `calls` (
 CREATE INDEX `calls_by_time` ON `calls` (`startedAt`);--> statement-breakpoint
 CREATE INDEX `calls_by_number` ON `calls` (`numberKey`,`startedAt`);--> statement-breakpoint
 CREATE INDEX `calls_by_contact` ON `calls` (`contactId`,`startedAt`);--> statement-breakpoint
+CREATE INDEX `calls_by_conference` ON `calls` (`conferenceId`);--> statement-breakpoint
 CREATE INDEX `calls_by_write_up` ON `calls` (`awaitsWriteUp`,`startedAt`);--> statement-breakpoint
 CREATE TABLE `contact_choices` (
 	`id` text PRIMARY KEY NOT NULL,

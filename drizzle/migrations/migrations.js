@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // 44d5d409085ed3ec
+  // c2e6c8d817cb1260

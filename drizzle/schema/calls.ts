@@ -25,6 +25,7 @@ export const calls = sqliteTable(
     index("calls_by_time").on(table.startedAt),
     index("calls_by_number").on(table.numberKey, table.startedAt),
     index("calls_by_contact").on(table.contactId, table.startedAt),
+    index("calls_by_conference").on(table.conferenceId),
     index("calls_by_write_up").on(table.awaitsWriteUp, table.startedAt),
   ],
 );

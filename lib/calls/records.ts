@@ -40,6 +40,7 @@ export async function readLatestLabels(db: Queries, numberKey: string): Promise<
     .from(calls)
     .where(and(eq(calls.numberKey, numberKey), ne(calls.labelIds, [])))
     .orderBy(desc(calls.startedAt))
+    .limit(1)
     .get();
   return latest?.labelIds ?? [];
 }

@@ -10,7 +10,9 @@ type Someone = Pick<Party, "contactId" | "numberKey">;
 
 /** Newest first. It includes the shared note of each conference that they were in, and no emoji that stands alone. */
 export function notesAbout(db: Queries, party: Someone, exceptId = "") {
-  const conferences = db.select({ id: calls.conferenceId }).from(calls).where(isAbout(calls, party));
+  // Conferences are few, and one person's calls can be thousands.
+  const conferences = sql`(select ${calls.conferenceId} from ${calls} indexed by calls_by_conference
+    where ${calls.conferenceId} > '' and ${isAbout(calls, party)})`;
   const hasWords = sql`(${notes.text} <> '' or ${notes.templates} <> '[]')`;
   return db
     .select()

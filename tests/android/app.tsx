@@ -25,7 +25,8 @@ jest.mock("react-native/Libraries/ReactNative/renderApplication", () => ({
 const complaints = [];
 beforeEach(() => {
   jest.spyOn(console, "log").mockImplementation(() => {});
-  for (const level of ["error", "warn"]) jest.spyOn(console, level).mockImplementation((...all) => complaints.push(all));
+  for (const level of ["error", "warn"])
+    jest.spyOn(console, level).mockImplementation((...all) => complaints.push(all));
 });
 afterEach(() => expect(complaints.splice(0)).toEqual([]));
 afterAll(cleanup);

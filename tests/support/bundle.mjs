@@ -10,7 +10,9 @@ export async function bundleForNode(entry, outfile) {
     format: "esm",
     loader: { ".sql": "text" },
     external: ["libsql", "@playwright/test", "axios"],
-    banner: { js: 'import { createRequire } from "node:module"; const require = createRequire(import.meta.url);' },
+    banner: {
+      js: 'import { createRequire as makeRequire } from "node:module"; const require = makeRequire(import.meta.url);',
+    },
     tsconfig: "tsconfig.json",
     logLevel: "error",
   });
