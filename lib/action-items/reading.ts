@@ -63,7 +63,7 @@ const WITHDRAWAL =
   /^(?:(?:actually|no|oh|ok|wait|,) )*(?:done|sorted|already done|now done|all done|did it|scratch that|never mind|nvm|cancel that|forget (?:it|that)|no need|not needed|do not bother|no longer needed|✓) $/;
 const WAITING = /^(?:(?:i|we) )?(?:will )?(?:(?:give|leave) (?:it|him|her|them)|wait|hold off)(?: until)? $/;
 const PREAMBLE =
-  /^(?:in the meantime|first of all|after that|by the way|as well|at some point|to do :|action (?:items? )?:|one more thing|1 more thing|note to self|if (?:so|not|needed)) /;
+  /^(?:in the meantime|first of all|after that|by the way|as well|at some point|to do :|action (?:items? )?:|one more thing|1 more thing|note to self|if (?:so|not|needed)|double(?= check )) /;
 
 function leadOf(words: Word[]): number {
   let lead = 0;

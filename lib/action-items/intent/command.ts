@@ -41,7 +41,10 @@ const FUNCTION_WORDS = [
 
 /** Sayings that look like commands. */
 const IDIOM =
-  /^(?:do not|remind (?:me|myself) |let (?:me|us) (?!know)|make sure (?:to|i|we) |set a reminder to|do (?:you|they|we|i) |thank (?:you (?!note|card|email|letter|gift)|god|goodness)|see (?:above|below|notes?|previous|email|attached|you|what happens)|go figure|look(?:s| like)|(?:leave|drop) (?:it|him|her|them)(?: alone| for now| there| be| with \w+)? $|let (?:it go|it be|us see)|keep (?:as is|in mind|it as)|take care $|make (?:it|that) |note (?:that|to|he|she|they)|hold (?:off|fire|music|time)|stop (?:calling|ringing|chasing)|close to|open (?:to|until|late|from|on|\d|\w+days|weekends|$)|cut (?:off|out) (?:$|mid|half|after)|update on |read (?:him|her|them) |clear (?:that|on|about)|call (?:me|us) |come to think|mind you|hang on|get this|give or take|back (?:to|in|on|at|from|$)|work (?:is|from)|run (?:of|down)|chase (?:bank|card|account|mortgage))/;
+  /^(?:do not|remind (?:me|myself) |let (?:me|us) (?!know)|make sure (?:to|i|we) |set a reminder to|do (?:you|they|we|i) |thank (?:you (?!note|card|email|letter|gift)|god|goodness)|see (?:above|below|notes?|previous|email|attached|you|what happens)|go figure|look(?:s| like)|(?:leave|drop) (?:it|him|her|them)(?: alone| for now| there| be| with \w+)? $|let (?:it go|it be|us see)|keep (?:as is|in mind|it as)|take care $|make (?:it|that) |note (?:that|to|he|she|they)|hold (?:off|fire|music|time)|stop (?:calling|ringing|chasing)|close to|open (?:to|until|late|from|on|\d|\w+days|weekends|$)|cut (?:off|out) (?:$|mid|half|after)|update on |read (?:him|her|them) |clear (?:that|on|about)|call (?:me|us) |come to think|mind you|hang on|get this|give or take|back (?:to|in|on|at|from|$)|work (?:is|from)|run (?:of|down)|check engine light |\S+ (?:kept|stopped|started) \w+ing |(?:drop|cut|change) in (?:\S+ ){1,2}since |chase (?:bank|card|account|mortgage))/;
+
+/** "Phone interview with Jo went well" reports on a thing. */
+const HOW_IT_WENT = /^(?:(?!if |how |whether |that |to |about )\S+ )+went (?:fine|well|ok|okay|great|badly) $/;
 
 /** Whether a word can be a verb that no list knows, such as "regrout". */
 export function mayBeVerb(plain: string): boolean {
@@ -132,6 +135,7 @@ function readsAsCommand({ words, lead, timed, mentionsPast, carry }: Phrase): bo
       words.length > lead + (OBJECT_PRONOUNS.has(next) ? 1 : 2)
     );
   }
+  if (verbClass !== "plain" && !hasObject && !timed && HOW_IT_WENT.test(lineOf(words, lead + 1))) return false;
   if (STATEMENT_VERBS.has(next) && !words[lead + 1]?.named) return false;
   if (isPastForm(next) && !/^(?:get|keep|make)$/.test(verb) && hasPredicate(words.slice(0, lead + 3), lead))
     return false;

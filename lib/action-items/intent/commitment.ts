@@ -14,7 +14,7 @@ type Force = "reminder" | "future" | "reported" | "duty" | "offer" | "assignment
 const MARKERS: [Force, RegExp][] = [
   [
     "reminder",
-    /^(?:remind (?:me|myself)(?: to| i need to)?|(?:set a )?reminder to|(?:do not|must not|never) (?:let me )?forget(?: to)?|remember to|note to self|(?:make|be) sure (?:to|i|we)|let (?:me|us)(?! know)|(?:can|could) (?:i|we|you)|(?:wants?|needs?|asked|asks|asking|like|told|expects) (?:for )?(?:me|us|someone) to|asked (?:if|whether|that) (?:i|we)(?: can| could| would)?|(?:says|said)(?: to|(?= (?:call|ring|phone|try) ))|(?:next )?(?:steps?|action) (?:is )?to|to do) /,
+    /^(?:remind (?:me|myself)(?: to| i need to)?|(?:set a )?reminder to|(?:do not|must not|never) (?:let me )?forget(?: to)?|remember to|note to self|(?:make|be) sure (?:to|i|we)|let (?:me|us)(?! know)|(?:can|could) (?:i|we|you)|(?:wants?|needs?|asked|asks|asking|like|told|expects) (?:for )?(?:me|us|someone) to|asked (?:(?:if|whether) (?:i|we) (?:can|could|would)|that (?:i|we))|(?:says|said)(?: to|(?= (?:call|ring|phone|try) ))|(?:next )?(?:steps?|action) (?:is )?to|to do) /,
   ],
   [
     "future",

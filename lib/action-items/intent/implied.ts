@@ -13,11 +13,12 @@ const WANTS_THING = new RegExp(`(?:^| )${WANTS} (?!to )`);
 const CALL_NOTED =
   /^(?:next )?(?:call back|call|follow up) (?:is )?(?:requested|needed|required|wanted|due|set|booked|scheduled|arranged|agreed) /;
 const NEEDS_DOING =
-  /(?:^| )(?:(?:needs?|wants?|requires?) (?:\S+ ){0,3}?(?!\w*thing|pricing|funding|parking|training|building|morning|evening|ceiling|wedding)\w{2,}ing (?=$|up|out|off|over|back|in|to|for|before|and|at|on|with|again)|(?:(?:needs?|has|have|got) to|must|^(?:\S+ ){0,4}to) (?:be (?:\w+ed|sent|done|paid|made|in|out|back|put|set|written)|go(?: out| in| off| to| back|(?= $))) |\S+ (?:still )?(?:to do|outstanding to send) $)/;
+  /(?:^| )(?:(?:needs?|wants?|requires?) (?:\S+ ){0,3}?(?!\w*thing|pricing|funding|parking|training|building|morning|evening|ceiling|wedding)\w{2,}ing (?=$|up|out|off|over|back|in|to|for|before|and|at|on|with|again)|(?:(?:needs?|has|have|got) to|must|^(?:(?!ask|want|like|prefer|happy|glad|used|seem)\S+ ){0,4}to) (?:be (?:\w+ed|sent|done|paid|made|in|out|back|put|set|written)|go(?: out| in| off| to| back|(?= $))) |\S+ (?:still )?(?:to do|outstanding to send) $)/;
 const GOOD_TIME =
   /(?:^| )(?:(?:best|good|better) (?:time )?to (?:call|ring|phone|reach)|(?:free|available) for a call) /;
 const WAITING =
   /(?:^| )(?:waiting (?:on|for|to hear)|awaiting|expect(?:ing)? (?:a|an|the|his|her|their|to hear|\w+ from|payment|delivery)|should hear) /;
+const SAID_TO_BE_COMING = / (?:says|said|swears|reckons) (?!he |she )(?:\S+ ){1,3}(?:goes out|ships|lands|arrives) $/;
 const PROMISED = /(?:^| )(?:promised|promises|owes (?:me|us)) /;
 
 const wordsIn = (text: string) => text.trim().split(" ").length - Number(text.trim() === "");
@@ -134,6 +135,8 @@ export function readImplied(phrase: Phrase): Intent | null {
     return { ...whole, kind: / (?:call|ring) /.test(line) ? "callback" : "todo", owner: "me" };
   if (WAITING.test(line) && (isOwn || /^(?:wait|await|expect|should)/.test(line)))
     return { ...whole, kind: "followup", owner: "them", implied: true };
+  if (timed && !isOwn && SAID_TO_BE_COMING.test(line))
+    return { ...whole, verb: words.length - 1, kind: "followup", owner: "them" };
   if (PROMISED.test(line) && !/promised (?:him|her|them) /.test(line)) {
     if (!isOwn && / owes /.test(line) && words.some((word) => DELIVERABLES.has(word.plain)))
       return { ...whole, kind: "followup", owner: "them", implied: true };

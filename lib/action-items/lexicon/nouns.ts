@@ -22,7 +22,7 @@ export const APPOINTMENTS = wordSet(`
 /** After a word such as "order" or "phone", these show it to be a noun. */
 export const NOUN_FOLLOWERS = wordSet(`
   of from number no num ref code address id centre center quality log date length duration signal battery history
-  query enquiry inquiry size rise status total value amount fee went lasted
+  query enquiry inquiry size rise status total value amount fee cost went lasted
 `);
 
 /** "Dave the builder" introduces someone. */
