@@ -22,9 +22,9 @@ jest.mock("react-native/Libraries/ReactNative/renderApplication", () => ({
   default: (Root) => jest.requireActual("@testing-library/react-native").render(<Root />),
 }));
 
+jest.spyOn(console, "log").mockImplementation(() => {});
 const complaints = [];
 beforeEach(() => {
-  jest.spyOn(console, "log").mockImplementation(() => {});
   for (const level of ["error", "warn"])
     jest.spyOn(console, level).mockImplementation((...all) => complaints.push(all));
 });

@@ -68,5 +68,5 @@ jest.mock(
 jest.mock("react-native-reanimated", () => jest.requireActual("react-native-reanimated/mock"));
 // Only Metro has `require.context`.
 jest.mock("expo-router/_ctx", () => ({
-  ctx: jest.requireActual("expo-router/build/testing-library/require-context-ponyfill").default("./app"),
+  ctx: jest.requireActual("expo-router/build/testing-library/require-context-ponyfill").default(`${process.cwd()}/app`),
 }));
