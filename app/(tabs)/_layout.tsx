@@ -67,17 +67,7 @@ export default function TabsLayout() {
         <Tabs.Screen name="index" options={tab("Dialer", "dialpad")} />
         <Tabs.Screen name="recents" options={tab("Recents", "history")} />
         <Tabs.Screen name="contacts" options={tab("Contacts", "people")} />
-        <Tabs.Screen
-          name="tasks"
-          options={{
-            ...tab("Tasks", "task-alt"),
-            ...(overdue > 0 && {
-              tabBarBadge: overdue > 99 ? "99+" : overdue,
-              tabBarBadgeStyle: { backgroundColor: error.ink, color: surface },
-              tabBarAccessibilityLabel: `Tasks, ${overdue} overdue`,
-            }),
-          }}
-        />
+        <Tabs.Screen name="tasks" options={tab("Tasks", "task-alt", overdue)} />
         <Tabs.Screen name="settings" options={tab("Settings", "settings")} />
       </Tabs>
     </>

@@ -213,6 +213,28 @@ async function records({ page, simulator, note, row, press, stop, visit, tab, ty
   await stop("Edit task", "Edit task");
   await press("Back");
   await visit("Calendar", /March 2027/, "List");
+  await press("New task");
+  await type("Title", "Ask about delivery");
+  await page.getByRole("radio", { name: "Callback" }).click();
+  await row("Contact:").click();
+  await row("Mara Quill").click();
+  await visit("Save", "A callback is already set", "Keep both");
+}
+
+async function afterErase({ row, press, stop, visit, tab, openTab }) {
+  await openTab("Settings");
+  await row("Erase all data").click();
+  await press("Erase");
+  await stop("Erased", "Everything was erased.");
+  await tab("Contacts", "Show my contacts");
+  await openTab("Settings");
+  await row("Purchases").click();
+  await press("Restore purchases");
+  await press("Done");
+  await row("Cloud sync").click();
+  await visit("Sync now", "Enter code", null);
+  await visit("Enter code", "Enter its code", null);
+  await visit("I have lost the code", "Begin a new copy?", "Cancel");
 }
 
 for (const colorScheme of ["light", "dark"]) {
@@ -222,7 +244,7 @@ for (const colorScheme of ["light", "dark"]) {
     test("every screen is accessible, and nothing on it is cut off", async ({ page, phone }) => {
       test.slow();
       const tour = guide(page, phone, colorScheme);
-      for (const part of [firstRun, settings, calls, records]) await test.step(part.name, () => part(tour));
+      for (const part of [firstRun, settings, calls, records, afterErase]) await test.step(part.name, () => part(tour));
     });
   });
 }
