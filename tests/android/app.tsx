@@ -62,5 +62,8 @@ export function launch(name, link = null) {
 
 export const open = (path) => act(async () => router.navigate(path));
 export const button = (name) => screen.findByRole("button", { name });
-export const press = async (name) => fireEvent.press(await button(name));
+export async function press(name) {
+  const target = await button(name);
+  await act(async () => fireEvent.press(target));
+}
 export const sees = (words) => screen.findAllByText(words);
