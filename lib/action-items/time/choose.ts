@@ -60,6 +60,11 @@ export function groupMentions(words: Word[], mentions: Mention[]): TimePhrase[] 
     const last = phrases[phrases.length - 1];
     const to = mention.to + countWords(TRAILER.exec(lineOf(words, mention.to, mention.to + 3))?.[0]);
     const gap = last && lineOf(words, last.to, mention.from);
+    // In "Tuesday not Monday", the time ruled out belongs to the phrase and says nothing.
+    if (last && !last.isTopic && /^not (?:on |at )?$/.test(gap ?? "")) {
+      last.to = to;
+      continue;
+    }
     if (last && gap !== undefined) {
       const corrects =
         countWords(gap) < 8 &&
@@ -84,6 +89,9 @@ export function groupMentions(words: Word[], mentions: Mention[]): TimePhrase[] 
       isTopic: isTopic(words, mention, from),
       isDeadline: /(?:by|before|than|due) /.test(lineOf(words, from, mention.from + 1)),
     });
+  }
+  for (const phrase of phrases) {
+    if (!phrase.isTopic && /^not \d{1,2} $/.test(lineOf(words, phrase.to, phrase.to + 2))) phrase.to += 2;
   }
   return phrases;
 }

@@ -33,6 +33,14 @@ test("an action on 'it' keeps the words that say what it is, but not their time"
   expect(read(text)).toMatchObject([{ title: "Diarise it", source: text, due: null }]);
 });
 
+test.each([
+  ["cb tuesday not monday", "2027-01-12"],
+  ["call at 3 not 4", "2027-01-06T15:00"],
+  ["call tomorrow not at 9", "2027-01-07"],
+])("a time ruled out leaves the callback at the one chosen: %s", (text, due) => {
+  expect(read(text)).toMatchObject([{ title: "Call back", due }]);
+});
+
 describe("titles", () => {
   test.each([
     ["f/u w/ billing on 2/5", "Follow up with billing"],
