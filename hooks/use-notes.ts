@@ -18,7 +18,7 @@ export function useLastNote({ contactId, numberKey }: Someone, exceptCallId?: st
 
 /** Newest first. */
 export function useNotesAbout({ contactId, numberKey }: Someone, limit: number) {
-  const read = async () => notesAbout(db, { contactId, numberKey }).limit(limit);
+  const read = async () => notesAbout(db, { contactId, numberKey }, limit);
   return useRecords(["notes-about", contactId, numberKey, limit], [notes, calls], read, {
     placeholderData: keepPreviousData,
   });

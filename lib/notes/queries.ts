@@ -9,20 +9,31 @@ import type { Draft } from "./types";
 type Someone = Pick<Party, "contactId" | "numberKey">;
 
 /** Newest first. It includes the shared note of each conference that they were in, and no emoji that stands alone. */
-export function notesAbout(db: Queries, party: Someone, exceptId = "") {
+export function notesAbout(db: Queries, party: Someone, limit: number, exceptId = "") {
   // Conferences are few, and one person's calls can be thousands.
   const conferences = sql`(select ${calls.conferenceId} from ${calls} indexed by calls_by_conference
     where ${calls.conferenceId} > '' and ${isAbout(calls, party)})`;
   const hasWords = sql`(${notes.text} <> '' or ${notes.templates} <> '[]')`;
+  const ways = [
+    isAbout(notes, { ...party, numberKey: null }),
+    isAbout(notes, { ...party, contactId: null }),
+    inArray(notes.id, conferences),
+  ];
+  // The newest few from each index are merged, so that the cost does not grow with their notes.
+  const newest = ways.map(
+    (way) => sql`select id from (select id from ${notes}
+      where ${and(way, hasWords, ne(notes.id, exceptId))} order by createdAt desc limit ${limit})`,
+  );
   return db
     .select()
     .from(notes)
-    .where(and(or(isAbout(notes, party), inArray(notes.id, conferences)), hasWords, ne(notes.id, exceptId)))
-    .orderBy(desc(notes.createdAt));
+    .where(sql`${notes.id} in (${sql.join(newest, sql` union all `)})`)
+    .orderBy(desc(notes.createdAt))
+    .limit(limit);
 }
 
 export async function lastNoteAbout(db: Queries, party: Someone, exceptId?: string): Promise<Note | null> {
-  return (await notesAbout(db, party, exceptId).limit(1).get()) ?? null;
+  return (await notesAbout(db, party, 1, exceptId).get()) ?? null;
 }
 
 /** Made from the note or its call, or moved from here. Oldest first. */
