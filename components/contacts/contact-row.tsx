@@ -4,7 +4,7 @@ import { Avatar } from "@/components/ui/avatar";
 import { ListRow } from "@/components/ui/list-row";
 import type { Contact } from "@/drizzle/schema";
 import { useHomeRegion } from "@/hooks/use-region";
-import { phoneHolding } from "@/lib/contacts/t9";
+import { phoneHolding } from "@/lib/contacts/phones";
 import { formatNumber } from "@/lib/numbers/engine";
 
 interface ContactRowProps {

@@ -8,9 +8,11 @@ import type { AddressBookEntry } from "./types";
 
 const LEADING_SYMBOLS = /^[^\p{L}\p{N}]+/u;
 const HAS_WORD = /[^\d\s()+.,;*#-]/;
+/** Raise it whenever `toMirrorRow` would give another result, and the next refresh makes every stored row again. */
+const ROW_VERSION = 2;
 
 export function fingerprintOf(entry: AddressBookEntry, region: string | undefined): string {
-  return JSON.stringify([region, ...Object.values(entry)]);
+  return JSON.stringify([ROW_VERSION, region, ...Object.values(entry)]);
 }
 
 /** One number that two accounts both hold is shown once. */

@@ -1,4 +1,4 @@
-import type { SavedPhone } from "@/drizzle/schema";
+import type { Contact, SavedPhone } from "@/drizzle/schema";
 import { formatNumber } from "@/lib/numbers/engine";
 
 /** "workMobile" reads "Work mobile". */
@@ -11,4 +11,8 @@ export function phoneLabel({ label }: Pick<SavedPhone, "label">): string {
 /** "Mobile · (202) 555-0143" */
 export function describePhone(phone: Pick<SavedPhone, "label" | "number">, region: string | undefined): string {
   return `${phoneLabel(phone)} · ${formatNumber(phone.number, region)}`;
+}
+
+export function phoneHolding({ phones }: Pick<Contact, "phones">, fragments: string[]) {
+  return phones.find(({ number, numberKey }) => fragments.some((part) => `${number} ${numberKey}`.includes(part)));
 }

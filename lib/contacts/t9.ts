@@ -1,11 +1,13 @@
 import type { Contact } from "@/drizzle/schema";
+import { least } from "@/lib/least";
 import { keyFragments } from "@/lib/numbers/engine";
 import { toKeys } from "@/lib/numbers/letters";
 import { foldText } from "@/lib/text/fold";
 
 import type { Party } from "./party";
+import { phoneHolding } from "./phones";
 
-export type KeypadEntry = Pick<Contact, "id" | "name" | "photoUri" | "phones" | "nameKeys" | "numberForms">;
+type KeypadEntry = Pick<Contact, "id" | "name" | "photoUri" | "phones" | "nameKeys" | "numberForms">;
 
 /** A contact, with the number that was matched, or else their first. */
 export interface KeypadMatch extends Party {
@@ -23,41 +25,48 @@ const MAX_WORDS = 8;
 export function nameKeysOf(name: string): string {
   const folded = foldText(name);
   const keysOfParts = (separator: RegExp) => folded.split(separator).map(toKeys).filter(Boolean).slice(0, MAX_WORDS);
-  const words = keysOfParts(/[^a-z\d]+/);
+  const words = keysOfParts(/[^\p{L}\d]+/u);
   const initials = [words, keysOfParts(/ /)].map((parts) => parts.map((part) => part[0]).join(""));
   const spellings = new Set([...words.map((_, index) => words.slice(index).join("")), ...initials]);
   return [...spellings].map((keys) => ` ${keys}`).join("");
 }
 
-/** The whole number first, then names that start with the keys, other words and initials, and parts of numbers. */
-export function matchKeypad(index: readonly KeypadEntry[], digits: string, region?: string): KeypadMatch[] {
-  if (!/^\+?\d+$/.test(digits)) return [];
-  const wordStart = ` ${digits}`;
-  const fragments = keyFragments(digits, region);
-  const [byFirstWord, byOtherWord]: [KeypadEntry[], KeypadEntry[]] = [[], []];
-  for (const entry of index) {
-    const at = entry.nameKeys.indexOf(wordStart);
-    if (at === 0 && byFirstWord.push(entry) === MAX_MATCHES) break;
-    if (at > 0 && byOtherWord.length < MAX_MATCHES) byOtherWord.push(entry);
-  }
-  const byNumber = new Set<KeypadEntry>();
-  for (const fragment of fragments) {
-    for (const entry of index) {
-      if (entry.numberForms.includes(fragment) && byNumber.add(entry).size >= MAX_MATCHES) break;
+/** Gives the first few entries whose line holds a text. One native search of all the lines is far faster than a loop. */
+function finderOver(entries: readonly KeypadEntry[], lineOf: (entry: KeypadEntry) => string) {
+  const lines = entries.map(lineOf);
+  const text = lines.join("");
+  let length = 0;
+  const ends = lines.map((line) => (length += line.length));
+  return (part: string): KeypadEntry[] => {
+    const found: KeypadEntry[] = [];
+    for (let at = text.indexOf(part); at >= 0 && found.length < MAX_MATCHES;) {
+      const line = least(ends.length, (index) => ends[index]! > at);
+      found.push(entries[line]!);
+      at = text.indexOf(part, ends[line]);
     }
-  }
+    return found;
+  };
+}
 
-  const isWhole = ({ numberForms }: KeypadEntry) => fragments.some((part) => `${numberForms} `.includes(` ${part} `));
-  const ranked = new Set([...[...byNumber].filter(isWhole), ...byFirstWord, ...byOtherWord, ...byNumber]);
+export function indexForKeypad(directory: readonly KeypadEntry[]) {
+  return {
+    byName: finderOver(directory, ({ nameKeys }) => `^${nameKeys}`),
+    byNumber: finderOver(directory, ({ numberForms }) => `${numberForms} `),
+  };
+}
+
+/** The whole number first, then names that start with the keys, other words and initials, and parts of numbers. */
+export function matchKeypad(index: ReturnType<typeof indexForKeypad>, digits: string, region?: string): KeypadMatch[] {
+  if (!/^\+?\d+$/.test(digits)) return [];
+  const fragments = keyFragments(digits, region);
+  const whole = fragments.flatMap((part) => index.byNumber(` ${part} `));
+  const named = [`^ ${digits}`, ` ${digits}`].flatMap(index.byName);
+  const ranked = new Set([...whole, ...named, ...fragments.flatMap(index.byNumber)]);
   return [...ranked].slice(0, MAX_MATCHES).flatMap((entry) => {
-    const byDigits = isWhole(entry) || !entry.nameKeys.includes(wordStart);
+    const byDigits = whole.includes(entry) || !named.includes(entry);
     const phone = (byDigits && phoneHolding(entry, fragments)) || entry.phones[0];
     if (!phone) return [];
     const { id: contactId, name, photoUri } = entry;
     return { ...phone, contactId, name, photoUri };
   });
-}
-
-export function phoneHolding({ phones }: Pick<Contact, "phones">, fragments: string[]) {
-  return phones.find(({ number, numberKey }) => fragments.some((part) => `${number} ${numberKey}`.includes(part)));
 }

@@ -1,20 +1,10 @@
+import { least } from "@/lib/least";
 import { foldText } from "@/lib/text/fold";
 
 import type { SearchTerms } from "./terms";
 
 const LEAD = 24;
 const TAIL = 140;
-
-/** The least number up to `limit` that passes a test which, once passed, stays passed. */
-function least(limit: number, passes: (value: number) => boolean): number {
-  let [low, high] = [0, limit];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (passes(middle)) high = middle;
-    else low = middle + 1;
-  }
-  return low;
-}
 
 /** Folding changes a text's length, so the match's place in the original is found by halving. */
 function locate(words: string, { text, digits }: SearchTerms): [start: number, end: number] {
