@@ -22,7 +22,8 @@ export const calls = sqliteTable(
     searchText: searchText(),
   },
   (table) => [
-    index("calls_by_time").on(table.startedAt),
+    // It holds all that a search compares, so that only a match is read from the table.
+    index("calls_by_time").on(table.startedAt, table.searchText, table.numberKey, table.contactId),
     index("calls_by_number").on(table.numberKey, table.startedAt),
     index("calls_by_contact").on(table.contactId, table.startedAt),
     index("calls_by_conference").on(table.conferenceId),

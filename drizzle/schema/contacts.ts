@@ -31,7 +31,11 @@ export const contacts = sqliteTable(
     numberForms: text().notNull().default(""),
     searchText: searchText(),
   },
-  (table) => [index("contacts_by_sort_key").on(table.sortKey, table.id), index("contacts_by_name").on(table.name)],
+  (table) => [
+    // It holds all that a search compares, so that only a match is read from the table.
+    index("contacts_by_sort_key").on(table.sortKey, table.id, table.searchText, table.numberForms),
+    index("contacts_by_name").on(table.name),
+  ],
 );
 
 export type Contact = typeof contacts.$inferSelect;

@@ -29,6 +29,7 @@ export const tasks = sqliteTable(
   },
   (table) => [
     index("tasks_by_status").on(table.status, table.dueAt),
+    index("tasks_by_change").on(table.status, table.updatedAt),
     index("tasks_by_time").on(table.createdAt),
     index("tasks_by_number").on(table.numberKey),
     index("tasks_by_contact").on(table.contactId),

@@ -25,7 +25,8 @@ export interface Backup {
 
 export function packFrame(json: string): Bytes {
   const plain = strToU8(json);
-  const packed = deflateSync(plain, { level: 3 });
+  // Deflating is most of an export's time. Level 3 would take a fifth longer to save a twelfth of the size.
+  const packed = deflateSync(plain, { level: 1 });
   return joinBytes([uint32(packed.length), uint32(plain.length), packed]);
 }
 

@@ -3,6 +3,7 @@ import { and, eq, isNotNull, isNull, ne, sql } from "drizzle-orm";
 import { contactChoices, contacts } from "@/drizzle/schema";
 import type { EngineContext } from "@/lib/context";
 import { deleteWithMarker, forgetDeletion } from "@/lib/database/deletions";
+import { prepared } from "@/lib/database/prepared";
 import type { Queries } from "@/lib/database/types";
 import { Refusal } from "@/lib/failure";
 
@@ -29,14 +30,18 @@ export function readFavourites(db: Queries) {
   return db.select({ id, name, photoUri, phones }).from(contacts).where(isFavourite).orderBy(contacts.sortKey);
 }
 
-/** A slot follows its contact to a new name or number. With the contact gone, it still dials what it was given. */
-export async function readSpeedDials(db: Queries): Promise<SpeedDial[]> {
-  const rows = await db
+const filledSlots = prepared((db) =>
+  db
     .select({ choice: contactChoices, contact: { id: contacts.id, name: contacts.name, phones: contacts.phones } })
     .from(contactChoices)
     .leftJoin(contacts, eq(contacts.id, contactChoices.contactId))
     .where(isNotNull(contactChoices.speedDialSlot))
-    .orderBy(contactChoices.speedDialSlot);
+    .orderBy(contactChoices.speedDialSlot),
+);
+
+/** A slot follows its contact to a new name or number. With the contact gone, it still dials what it was given. */
+export async function readSpeedDials(db: Queries): Promise<SpeedDial[]> {
+  const rows = await filledSlots(db).all();
   return rows.flatMap(({ choice, contact }) => {
     const { number, ...party } = contact?.phones.length ? partyOfContact(contact, choice) : partyOf(choice);
     return number && choice.speedDialSlot ? { ...party, number, slot: choice.speedDialSlot } : [];

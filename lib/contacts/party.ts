@@ -1,7 +1,8 @@
-import { eq, or, sql, type SQL } from "drizzle-orm";
+import { eq, or, sql, type Placeholder, type SQL } from "drizzle-orm";
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 
 import { contactNumbers, contacts, type Contact } from "@/drizzle/schema";
+import { prepared } from "@/lib/database/prepared";
 import type { Queries } from "@/lib/database/types";
 import { formatNumber, numberKeyOf } from "@/lib/numbers/engine";
 
@@ -13,9 +14,14 @@ export interface Party {
   name: string | null;
 }
 
+export type Someone = Pick<Party, "contactId" | "numberKey">;
+
 type PartyTable = Record<keyof Party, SQLiteColumn>;
 
 export const NOBODY: Party = { number: null, numberKey: null, contactId: null, name: null };
+
+/** Stands in a prepared query for whoever it is run with. */
+export const SOMEONE = { contactId: sql.placeholder("contactId"), numberKey: sql.placeholder("numberKey") };
 
 /** Copies just the party out of a row, to write it to another. */
 export function partyOf({ number, numberKey, contactId, name }: Party): Party {
@@ -34,21 +40,27 @@ export function partyOfContact(
   return { number: phone?.number ?? null, numberKey: phone?.numberKey ?? null, contactId: id, name };
 }
 
-export async function identifyParty(db: Queries, number: string | null, region: string | undefined): Promise<Party> {
-  const numberKey = numberKeyOf(number, region);
-  if (!numberKey) return NOBODY;
-  const contact = await db
+const holderOfNumber = prepared((db) =>
+  db
     .select({ id: contacts.id, name: contacts.name })
     .from(contactNumbers)
     .innerJoin(contacts, eq(contacts.id, contactNumbers.contactId))
-    .where(eq(contactNumbers.numberKey, numberKey))
-    .orderBy(contacts.sortKey)
-    .get();
+    .where(eq(contactNumbers.numberKey, SOMEONE.numberKey))
+    .orderBy(contacts.sortKey),
+);
+
+export async function identifyParty(db: Queries, number: string | null, region: string | undefined): Promise<Party> {
+  const numberKey = numberKeyOf(number, region);
+  if (!numberKey) return NOBODY;
+  const contact = await holderOfNumber(db).get({ numberKey });
   return { number, numberKey, contactId: contact?.id ?? null, name: contact?.name ?? null };
 }
 
 /** Rows about the same person, on any of their numbers. It matches nothing for a withheld caller. */
-export function isAbout(table: PartyTable, { contactId, numberKey }: Pick<Party, "contactId" | "numberKey">): SQL {
+export function isAbout(
+  table: PartyTable,
+  { contactId, numberKey }: Record<keyof Someone, string | null | Placeholder>,
+): SQL {
   return (
     or(
       contactId ? eq(table.contactId, contactId) : undefined,
@@ -66,7 +78,7 @@ export function presentIdentity(table: PartyTable) {
 }
 
 /** The contact page, which also opens for a bare number. A withheld caller has none. */
-export function partyPath({ contactId, numberKey }: Pick<Party, "contactId" | "numberKey">): string | null {
+export function partyPath({ contactId, numberKey }: Someone): string | null {
   if (contactId) return `/contacts/${contactId}`;
   return numberKey ? `/contacts/number?number=${encodeURIComponent(numberKey)}` : null;
 }

@@ -1,11 +1,12 @@
 import { desc, eq, sql } from "drizzle-orm";
 
 import { contacts, tasks } from "@/drizzle/schema";
+import { prepared } from "@/lib/database/prepared";
 import type { Queries } from "@/lib/database/types";
 import { readTask, selectNamedTasks, unfinished } from "@/lib/tasks/queries";
 
 import { isFavourite } from "./choices";
-import { identifyParty, isAbout, partyOfContact, type Party } from "./party";
+import { identifyParty, isAbout, partyOfContact, SOMEONE, type Someone } from "./party";
 
 /** What a link to the contact page can hold. */
 export interface PersonAddress {
@@ -15,10 +16,16 @@ export interface PersonAddress {
   taskId?: string;
 }
 
-async function readContact(db: Queries, contactId: string | null | undefined) {
-  if (!contactId) return undefined;
+const contactById = prepared((db) => {
   const { id, name, company, phones, photoUri } = contacts;
-  return db.select({ id, name, company, phones, photoUri, isFavourite }).from(contacts).where(eq(id, contactId)).get();
+  return db
+    .select({ id, name, company, phones, photoUri, isFavourite })
+    .from(contacts)
+    .where(eq(id, SOMEONE.contactId));
+});
+
+async function readContact(db: Queries, contactId: string | null | undefined) {
+  return contactId ? contactById(db).get({ contactId }) : undefined;
 }
 
 export type ShownContact = NonNullable<Awaited<ReturnType<typeof readContact>>>;
@@ -42,10 +49,12 @@ export async function readPerson(db: Queries, address: PersonAddress, region: st
 
 export type Person = NonNullable<Awaited<ReturnType<typeof readPerson>>>;
 
-/** What is still to do comes first, soonest at the top, and then what was done most lately. */
-export async function tasksAbout(db: Queries, party: Pick<Party, "contactId" | "numberKey">, limit: number) {
-  return selectNamedTasks(db)
-    .where(isAbout(tasks, party))
+const tasksOfSomeone = prepared((db) =>
+  selectNamedTasks(db)
+    .where(isAbout(tasks, SOMEONE))
     .orderBy(desc(unfinished()), sql`iif(${unfinished()}, ${tasks.dueAt}, null) nulls last`, desc(tasks.updatedAt))
-    .limit(limit);
-}
+    .limit(sql.placeholder("limit")),
+);
+
+/** What is still to do comes first, soonest at the top, and then what was done most lately. */
+export const tasksAbout = (db: Queries, party: Someone, limit: number) => tasksOfSomeone(db).all({ ...party, limit });

@@ -1,7 +1,8 @@
 import { and, desc, eq, sql, type SQL } from "drizzle-orm";
 
 import { calls, contacts, notes, tasks } from "@/drizzle/schema";
-import { presentIdentity } from "@/lib/contacts/party";
+import { presentIdentity, SOMEONE } from "@/lib/contacts/party";
+import { placeholders, prepared } from "@/lib/database/prepared";
 import type { Queries } from "@/lib/database/types";
 import { unfinished } from "@/lib/tasks/queries";
 
@@ -48,21 +49,30 @@ export interface Caller {
 }
 
 /** One page from each index is merged, so that a page costs the same however many calls they have. */
-function pageWith({ contactId, numberKeys }: Caller, older: SQL | undefined): SQL {
-  const tests = [sql`${calls.contactId} = ${contactId}`, ...numberKeys.map((key) => eq(calls.numberKey, key))];
-  const pages = tests.map(
+function pageWith(numberCount: number, older: SQL | undefined): SQL {
+  const byNumber = placeholders(numberCount).map((key) => eq(calls.numberKey, key));
+  const pages = [eq(calls.contactId, SOMEONE.contactId), ...byNumber].map(
     (test) => sql`select id from (
       select id from ${calls} where ${and(test, older)} order by startedAt desc, id desc limit ${PAGE_SIZE})`,
   );
   return sql`${calls.id} in (${sql.join(pages, sql` union all `)})`;
 }
 
+const pageOfCalls = prepared((db, hasCursor: boolean, numberCount: number | "everyone") => {
+  const older = hasCursor
+    ? sql`(${calls.startedAt}, ${calls.id}) < (${sql.placeholder("startedAt")}, ${sql.placeholder("id")})`
+    : undefined;
+  return selectListedCalls(db, numberCount === "everyone" ? older : pageWith(numberCount, older), PAGE_SIZE);
+});
+
 /** The page after `cursor`, of every call or of one caller's. */
 export function readRecents(db: Queries, cursor: CallCursor | null, caller?: Caller): Promise<ListedCall[]> {
-  const older = cursor
-    ? sql`(${calls.startedAt}, ${calls.id}) < (${cursor.startedAt.getTime()}, ${cursor.id})`
-    : undefined;
-  return selectListedCalls(db, caller ? pageWith(caller, older) : older, PAGE_SIZE);
+  return pageOfCalls(db, cursor !== null, caller?.numberKeys.length ?? "everyone").all({
+    ...caller?.numberKeys,
+    contactId: caller?.contactId,
+    startedAt: cursor?.startedAt.getTime(),
+    id: cursor?.id,
+  });
 }
 
 export function nextCursor(page: ListedCall[]): CallCursor | null {

@@ -1,8 +1,9 @@
-import { and, desc, eq, or, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, ne, or, sql, type Placeholder, type SQL } from "drizzle-orm";
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 
 import { calls, contacts, notes, summaries, tasks } from "@/drizzle/schema";
 import { presentIdentity } from "@/lib/contacts/party";
+import { placeholders, prepared } from "@/lib/database/prepared";
 import type { Queries } from "@/lib/database/types";
 import { noteLine, notePath } from "@/lib/notes/types";
 import { selectListedCalls } from "@/lib/recents/queries";
@@ -22,95 +23,118 @@ export interface Writing {
   createdAt: Date;
 }
 
+const TEXT = sql.placeholder("text");
+
+/** What changes a query's SQL: how many fragments of a number it has, and whether it looks for digits or contacts. */
+type Shape = [fragments: number, hasDigits: boolean, named: boolean];
+
 /** `instr` has no wildcards, so `%`, `_` and quotes are only text. */
-const holds = (column: SQLiteColumn | SQL, parts: string[]) =>
-  or(...parts.map((part) => sql`instr(${column}, ${part}) > 0`));
+const holds = (column: SQLiteColumn | SQL, parts: Placeholder[]) =>
+  or(...parts.map((part) => sql`instr(${column}, ${part})`));
 
 /** A number written among words, with any spaces, brackets, dots or dashes. GLOB first spares most rows the rewriting. */
-function mentionsNumber(column: SQLiteColumn, { digits }: SearchTerms) {
-  if (!digits) return undefined;
+function mentionsNumber(column: SQLiteColumn) {
   const bare = [..." ().-"].reduce((text, mark) => sql`replace(${text}, ${mark}, '')`, sql`${column}`);
-  return and(sql`${column} glob ${`*${[...digits].join("*")}*`}`, holds(bare, [digits]));
+  return and(sql`${column} glob ${sql.placeholder("spreadDigits")}`, holds(bare, [sql.placeholder("digits")]));
 }
 
-function inWords(column: SQLiteColumn, terms: SearchTerms) {
-  return or(holds(column, [terms.text]), mentionsNumber(column, terms));
+function inWords(column: SQLiteColumn, [, hasDigits]: Shape) {
+  return or(holds(column, [TEXT]), hasDigits ? mentionsNumber(column) : undefined);
 }
 
 /** By the number, or by the contact's present name. The name that they had then is among the row's own words. */
-function inParty(table: typeof calls | typeof notes | typeof tasks, { text, fragments }: SearchTerms, named: boolean) {
-  const namedContacts = sql`select named.id from ${contacts} as named where instr(named.searchText, ${text}) > 0`;
+function inParty(table: typeof calls | typeof notes | typeof tasks, [fragments, , named]: Shape) {
+  const namedContacts = sql`select named.id from ${contacts} as named where instr(named.searchText, ${TEXT})`;
   // The plus keeps SQLite on the index by time, where it can stop at the twentieth match.
-  return or(holds(table.numberKey, fragments), named ? sql`+${table.contactId} in (${namedContacts})` : undefined);
+  const byName = named ? sql`+${table.contactId} in (${namedContacts})` : undefined;
+  return or(holds(table.numberKey, placeholders(fragments)), byName);
 }
 
-function findContacts(db: Queries, { text, fragments }: SearchTerms) {
-  const { id, name, company, phones, photoUri } = contacts;
+const matchingContacts = prepared((db, fragments: number) => {
+  const { id, name, company, phones, photoUri, searchText } = contacts;
   return db
-    .select({ id, name, company, phones, photoUri })
+    .select({ id, name, company, phones, photoUri, searchText })
     .from(contacts)
-    .where(or(holds(contacts.searchText, [text]), holds(contacts.numberForms, fragments)))
+    .where(or(holds(searchText, [TEXT]), holds(contacts.numberForms, placeholders(fragments))))
     .orderBy(contacts.sortKey)
     .limit(GROUP_LIMIT);
-}
+});
 
-function findTasks(db: Queries, type: SQL, terms: SearchTerms, named: boolean) {
-  return selectNamedTasks(db)
-    .where(and(type, or(inWords(tasks.searchText, terms), inParty(tasks, terms, named))))
-    .orderBy(desc(tasks.createdAt))
-    .limit(GROUP_LIMIT);
-}
+const matchingCalls = prepared((db, ...shape: Shape) =>
+  selectListedCalls(db, or(holds(calls.searchText, [TEXT]), inParty(calls, shape)), GROUP_LIMIT),
+);
 
-async function findNotes(db: Queries, terms: SearchTerms, named: boolean): Promise<Writing[]> {
+const matchingTasks = (type: SQL) =>
+  prepared((db, ...shape: Shape) =>
+    selectNamedTasks(db)
+      .where(and(type, or(inWords(tasks.searchText, shape), inParty(tasks, shape))))
+      .orderBy(desc(tasks.createdAt))
+      .limit(GROUP_LIMIT),
+  );
+const matchingCallbacks = matchingTasks(eq(tasks.type, "callback"));
+const matchingOtherTasks = matchingTasks(ne(tasks.type, "callback"));
+
+const matchingNotes = prepared((db, ...shape: Shape) => {
   const { id, callId, text, templates, emoji, number, createdAt } = notes;
-  const found = await db
+  return db
     .select({ id, callId, text, templates, emoji, number, createdAt, name: presentIdentity(notes).name })
     .from(notes)
     .leftJoin(contacts, eq(contacts.id, notes.contactId))
-    .where(or(inWords(notes.searchText, terms), inParty(notes, terms, named)))
+    .where(or(inWords(notes.searchText, shape), inParty(notes, shape)))
     .orderBy(desc(createdAt))
     .limit(GROUP_LIMIT);
-  return found.map((note) => ({ ...note, kind: "note", path: notePath(note), words: noteLine(note) }));
-}
+});
 
-async function findSummaries(db: Queries, terms: SearchTerms): Promise<Writing[]> {
+const matchingSummaries = prepared((db, ...shape: Shape) => {
   const { callId, summary, takeaways, actionItems, createdAt } = summaries;
-  const found = await db
-    .select({ callId, summary, takeaways, actionItems, createdAt, number: calls.number, ...presentIdentity(calls) })
+  return db
+    .select({
+      callId,
+      summary,
+      takeaways,
+      actionItems,
+      createdAt,
+      number: calls.number,
+      name: presentIdentity(calls).name,
+    })
     .from(summaries)
     .innerJoin(calls, eq(calls.id, callId))
     .leftJoin(contacts, eq(contacts.id, calls.contactId))
-    .where(inWords(summaries.searchText, terms))
+    .where(inWords(summaries.searchText, shape))
     .orderBy(desc(createdAt))
     .limit(GROUP_LIMIT);
-  return found.map((row) => ({
+});
+
+/** A call whose note and summary both match is listed once, in the user's own words. */
+async function findWritings(db: Queries, shape: Shape, values: Record<string, unknown>): Promise<Writing[]> {
+  const listed = (await matchingNotes(db, ...shape).all(values))
+    .map((note): Writing => ({ ...note, kind: "note", path: notePath(note), words: noteLine(note) }))
+    .filter(({ words }) => words !== "");
+  const summarised = (await matchingSummaries(db, ...shape).all(values)).map((row): Writing => ({
     ...row,
     kind: "summary",
     path: `/calls/${row.callId}`,
     words: [row.summary, ...row.takeaways, ...row.actionItems.map(({ title }) => title)].join(" · "),
   }));
-}
-
-/** A call whose note and summary both match is listed once, in the user's own words. */
-function mergeWritings(foundNotes: Writing[], foundSummaries: Writing[]): Writing[] {
-  const listed = foundNotes.filter(({ words }) => words !== "");
-  return [...listed, ...foundSummaries.filter(({ path }) => !listed.some((note) => note.path === path))]
+  return [...listed, ...summarised.filter(({ path }) => !listed.some((note) => note.path === path))]
     .sort((a, b) => b.createdAt.getTime() - a.createdAt.getTime())
     .slice(0, GROUP_LIMIT);
 }
 
 /** Twenty to a group, newest first. Reminders are the callbacks, and Tasks the rest. */
 export async function searchEverything(db: Queries, terms: SearchTerms) {
-  const foundContacts = await findContacts(db, terms);
-  const named = foundContacts.length > 0;
-  const inCall = or(holds(calls.searchText, [terms.text]), inParty(calls, terms, named));
+  const { text, fragments, digits } = terms;
+  const values = { ...fragments, text, digits, spreadDigits: `*${[...(digits ?? "")].join("*")}*` };
+  const found = await matchingContacts(db, fragments.length).all(values);
+  const named = found.length === GROUP_LIMIT || found.some(({ searchText }) => searchText.includes(text));
+  const shape: Shape = [fragments.length, digits !== null, named];
   return {
     terms,
-    contacts: foundContacts,
-    calls: await selectListedCalls(db, inCall, GROUP_LIMIT),
-    tasks: await findTasks(db, sql`${tasks.type} <> 'callback'`, terms, named),
-    reminders: await findTasks(db, eq(tasks.type, "callback"), terms, named),
-    writings: mergeWritings(await findNotes(db, terms, named), await findSummaries(db, terms)),
+    contacts: found,
+    calls: await matchingCalls(db, ...shape).all(values),
+    tasks: await matchingOtherTasks(db, ...shape).all(values),
+    reminders: await matchingCallbacks(db, ...shape).all(values),
+    writings: await findWritings(db, shape, values),
   };
 }
 

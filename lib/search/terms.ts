@@ -23,7 +23,10 @@ export function searchTermsOf(typed: string, region: string | undefined): Search
   if (!isNumber) return { text, fragments: [], digits: null };
   // The last nine leave out a country code or trunk prefix, which the writer may have left out too.
   const digits = /\d{5,9}$/.exec(dialled)?.[0] ?? null;
-  return { text, fragments: keyFragments(dialled, region), digits };
+  const forms = keyFragments(dialled, region);
+  // A form that holds a shorter one finds nothing more, and each costs a comparison with every row.
+  const fragments = forms.filter((form) => !forms.some((other) => other !== form && form.includes(other)));
+  return { text, fragments, digits };
 }
 
 export function filterContacts<Entry extends { searchText: string; numberForms: string }>(

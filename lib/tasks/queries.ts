@@ -1,7 +1,7 @@
 import { and, count, eq, getTableColumns, inArray, lte } from "drizzle-orm";
 
 import { contacts, notes, tasks, type Task } from "@/drizzle/schema";
-import { isAbout, presentIdentity, type Party } from "@/lib/contacts/party";
+import { isAbout, presentIdentity, type Someone } from "@/lib/contacts/party";
 import type { Queries } from "@/lib/database/types";
 
 /** A task with its contact's present name and photo. */
@@ -22,7 +22,7 @@ export async function readTask(db: Queries, id: string): Promise<NamedTask | nul
 }
 
 /** Soonest first. */
-export function openCallbacksTo(db: Queries, party: Pick<Party, "contactId" | "numberKey">): Promise<NamedTask[]> {
+export function openCallbacksTo(db: Queries, party: Someone): Promise<NamedTask[]> {
   return selectNamedTasks(db)
     .where(and(unfinished(), eq(tasks.type, "callback"), isAbout(tasks, party)))
     .orderBy(tasks.dueAt);
