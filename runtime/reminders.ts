@@ -22,11 +22,11 @@ export const reminderEngine = createReminderEngine({
 });
 
 export function startReminders(): void {
-  const refresh = () => reminderEngine.refresh().catch(showFailure);
+  const reconcile = () => reminderEngine.reconcile().catch(showFailure);
   reminderEngine.watch(showFailure);
-  onForeground(refresh);
-  settings.store.subscribe((now, before) => now.repeatReminders !== before.repeatReminders && refresh());
-  void refresh();
+  onForeground(reconcile);
+  settings.store.subscribe((now, before) => now.repeatReminders !== before.repeatReminders && reconcile());
+  void reconcile();
 }
 
 export const requestReminderAccess = () => reminderEngine.requestAccess();

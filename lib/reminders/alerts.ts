@@ -1,7 +1,7 @@
 import { formatNumber } from "@/lib/numbers/engine";
 import type { TaskPriority, TaskType } from "@/lib/tasks/types";
 
-import { alertId, type Round } from "./ids";
+import { alertId, moreDueId, type Round } from "./ids";
 import type { Alert } from "./types";
 
 /** An unfinished task with a time, under its contact's present name. */
@@ -34,6 +34,28 @@ export function alertFor(task: DueTask, round: Round, region: string | undefined
     priority: task.priority,
     buttons: task.number ? "call" : "task",
   };
+}
+
+/** An alarm that should exist. Its words wait until it has to be set, because formatting a number is slow. */
+export interface Alarm {
+  id: string;
+  at: Date;
+  /** Differs whenever the time or the words would. */
+  version: string;
+  words: () => Alert;
+}
+
+export function alarmFor(task: DueTask, round: Round, at: Date, region: string | undefined): Alarm {
+  const { type, priority, number, name, title } = task;
+  const version = [at.getTime(), region, type, priority, number, name, title].join("\n");
+  return { id: alertId(task, round), at, version, words: () => alertFor(task, round, region) };
+}
+
+/** Rings when the reminders that were set ahead run out, or are about to fill the shade. */
+export function moreDueAlarm(at: Date): Alarm {
+  const id = moreDueId(at);
+  const words = () => notice(id, "More reminders are due", "Tap to see them, and to set the next ones.");
+  return { id, at, version: "", words };
 }
 
 export function notice(id: string, title: string, body: string): Alert {

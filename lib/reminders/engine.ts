@@ -47,12 +47,6 @@ export function createReminderEngine(parts: ReminderParts) {
     return nextPass;
   }
 
-  /** For start, resume and a change of permission. */
-  function refresh(): Promise<Problem[]> {
-    reconciler.distrustAlarms();
-    return reconcile();
-  }
-
   /** Answers an alert at most once, and resolves with its task if this was the time. */
   function answer(id: string, change?: (taskId: string, only: { dueAt: Date }) => Promise<unknown>) {
     return enqueue(async () => {
@@ -98,20 +92,23 @@ export function createReminderEngine(parts: ReminderParts) {
   async function resolve(problem: Problem, orSettings = true) {
     await phone.prepare();
     await phone.resolve(problem, orSettings);
-    return refresh();
+    return reconcile();
   }
 
   return {
     ...service,
     health,
     reconcile,
-    refresh,
     press,
     resolve,
 
     /** Reconciles after each change to a task, or to the name of the contact that it shows. */
     watch: (onFailure: (error: unknown) => void) =>
-      db.onChange((tables) => void ((tables.has("tasks") || tables.has("contacts")) && reconcile().catch(onFailure))),
+      db.onChange((tables) => {
+        // Only a pass writes to this table and no more than one other, and it need not be followed by a second.
+        const ownWrite = tables.has("reminders") && tables.size <= 2;
+        if (!ownWrite && (tables.has("tasks") || tables.has("contacts"))) reconcile().catch(onFailure);
+      }),
 
     noteUnheard: reconciler.noteUnheard,
 
@@ -130,13 +127,12 @@ export function createReminderEngine(parts: ReminderParts) {
     async sendTest(): Promise<"scheduled" | "denied"> {
       if (isBlocked("high", await reconcile())) return "denied";
       const test = notice(TEST_ID, "Test reminder", "Your callbacks will ring like this.");
-      await phone.arm({ ...test, at: addSeconds(now(), TEST_DELAY_SECONDS) });
+      await phone.arm(test, addSeconds(now(), TEST_DELAY_SECONDS));
       return "scheduled";
     },
 
     erase: () =>
       enqueue(async () => {
-        reconciler.distrustAlarms();
         await phone.erase();
         await db.delete(reminders);
       }),

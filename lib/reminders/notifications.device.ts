@@ -97,8 +97,8 @@ export function createReminderPhone(notifications: NotificationsApi, alarms: Ala
     shown,
     lastRearm: async () => new Date(await alarms.getLastRearm()),
 
-    async arm(alert) {
-      const trigger = { type: DATE_TRIGGER, date: alert.at.getTime(), channelId: CHANNELS[alert.priority] };
+    async arm(alert, at) {
+      const trigger = { type: DATE_TRIGGER, date: at.getTime(), channelId: CHANNELS[alert.priority] };
       await notifications.scheduleNotificationAsync({ ...requestFor(alert), trigger });
     },
     disarm: (id) => notifications.cancelScheduledNotificationAsync(id),

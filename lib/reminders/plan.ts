@@ -2,9 +2,9 @@ import { addMinutes } from "date-fns/addMinutes";
 
 import type { Reminder } from "@/drizzle/schema";
 
-import { alertFor, notice, type DueTask } from "./alerts";
-import { alertId, BACKLOG_ID, moreDueId, TEST_ID } from "./ids";
-import type { Alert, Problem, TimedAlert } from "./types";
+import { alarmFor, alertFor, moreDueAlarm, notice, type Alarm, type DueTask } from "./alerts";
+import { alertId, BACKLOG_ID, TEST_ID } from "./ids";
+import type { Alert, Problem } from "./types";
 
 export const REPEAT_MINUTES = 10;
 /** Two alarms each, against Android's limit of 500. */
@@ -33,7 +33,7 @@ export interface Situation {
 
 export interface Plan {
   /** Every alarm that should exist. */
-  alarms: TimedAlert[];
+  alarms: Alarm[];
   showNow: Alert[];
   /** What may stay in the shade. */
   keep: Set<string>;
@@ -65,13 +65,13 @@ export function planReminders(situation: Situation): Plan {
   const plan: Plan = { alarms: [], showNow: [], keep: new Set([TEST_ID]), progress: [] };
   const all = situation.tasks.map((task) => ({ task, reminder: progressOf(task, situation) }));
   const unanswered = all.filter(({ reminder }) => reminder.stage !== "answered");
-  const overdue = unanswered.filter(({ task }) => task.dueAt <= now).reverse();
-  const upcoming = unanswered.filter(({ task }) => task.dueAt > now);
+  const overdue = unanswered.filter(({ task }) => task.dueAt.getTime() <= now.getTime()).reverse();
+  const upcoming = unanswered.slice(overdue.length);
   const repeats = (task: DueTask) => situation.repeat && task.priority === "high";
 
   function armSecond(task: DueTask, { alertAt }: Reminder) {
     const at = addMinutes(alertAt, REPEAT_MINUTES);
-    if (repeats(task) && at > now) plan.alarms.push({ ...alertFor(task, "second", region), at });
+    if (repeats(task) && at > now) plan.alarms.push(alarmFor(task, "second", at, region));
   }
 
   let backlogGrew = false;
@@ -105,16 +105,9 @@ export function planReminders(situation: Situation): Plan {
     // A blocked one is armed too, in case it is allowed before its time, but it is not trusted to have rung.
     reminder.stage = armed && !isBlocked(task.priority, problems) ? "handed-over" : "waiting";
     reminder.alertAt = task.dueAt;
-    if (rank === ROOM_IN_SHADE || rank === ARMED_TASKS) {
-      const more = notice(
-        moreDueId(task.dueAt),
-        "More reminders are due",
-        "Tap to see them, and to set the next ones.",
-      );
-      plan.alarms.push({ ...more, at: task.dueAt });
-    }
+    if (rank === ROOM_IN_SHADE || rank === ARMED_TASKS) plan.alarms.push(moreDueAlarm(task.dueAt));
     if (!armed) return;
-    plan.alarms.push({ ...alertFor(task, "first", region), at: task.dueAt });
+    plan.alarms.push(alarmFor(task, "first", task.dueAt, region));
     armSecond(task, reminder);
   });
 

@@ -1,10 +1,11 @@
 import { subDays } from "date-fns/subDays";
-import { and, eq, isNotNull, notInArray } from "drizzle-orm";
+import { and, eq, isNotNull, isNull, or } from "drizzle-orm";
 
 import { contacts, reminders, tasks, type Reminder } from "@/drizzle/schema";
 import { presentIdentity } from "@/lib/contacts/party";
 import type { Database, Queries } from "@/lib/database/types";
 import { unfinished } from "@/lib/tasks/queries";
+import type { TaskPriority, TaskType } from "@/lib/tasks/types";
 
 import type { DueTask } from "./alerts";
 import { alertId } from "./ids";
@@ -12,7 +13,10 @@ import { alertId } from "./ids";
 /** A finished task's reminder is remembered for this long, so that Undo or a replayed press does not revive it. */
 const REMEMBERED_DAYS = 7;
 
-const hasReminder = () => and(unfinished(), isNotNull(tasks.dueAt));
+type DueRow = [string, string, TaskType, TaskPriority, number, number, string | null, string | null, string | null];
+type ProgressRow = [string, number, Reminder["stage"], number];
+
+// These two run after every change to a task, and drizzle's own mapping of the rows would be a third of that time.
 
 export async function readDueTasks(db: Queries): Promise<DueTask[]> {
   const { id, title, type, priority, dueAt, updatedAt, number, notificationId } = tasks;
@@ -20,13 +24,24 @@ export async function readDueTasks(db: Queries): Promise<DueTask[]> {
     .select({ id, title, type, priority, dueAt, updatedAt, number, notificationId, name: presentIdentity(tasks).name })
     .from(tasks)
     .leftJoin(contacts, eq(contacts.id, tasks.contactId))
-    .where(hasReminder())
-    .orderBy(dueAt, id);
-  return rows.filter((row): row is DueTask => row.dueAt !== null);
+    .where(and(unfinished(), isNotNull(dueAt)))
+    .orderBy(dueAt, id)
+    .values();
+  return (rows as DueRow[]).map(([id, title, type, priority, due, updated, number, notificationId, name]) => {
+    const [dueAt, updatedAt] = [new Date(due), new Date(updated)];
+    return { id, title, type, priority, dueAt, updatedAt, number, notificationId, name };
+  });
 }
 
 export async function readProgress(db: Queries): Promise<Map<string, Reminder>> {
-  return new Map((await db.select().from(reminders)).map((row) => [row.taskId, row]));
+  const { taskId, dueAt, stage, alertAt } = reminders;
+  const rows = await db.select({ taskId, dueAt, stage, alertAt }).from(reminders).values();
+  return new Map(
+    (rows as ProgressRow[]).map(([taskId, due, stage, alert]) => [
+      taskId,
+      { taskId, dueAt: new Date(due), stage, alertAt: new Date(alert) },
+    ]),
+  );
 }
 
 export async function writeProgress(db: Queries, row: Reminder): Promise<void> {
@@ -38,33 +53,46 @@ export async function isAnswered(db: Queries, taskId: string, dueAt: Date): Prom
   return row?.stage === "answered" && row.dueAt.getTime() === dueAt.getTime();
 }
 
-const fingerprint = (row: Reminder | undefined) =>
-  !row || row.stage === "waiting" ? "" : `${row.stage} ${row.dueAt.getTime()} ${row.alertAt.getTime()}`;
+/** A missing row means "waiting". */
+function isSameProgress(row: Reminder, saved: Reminder | undefined): boolean {
+  if (row.stage !== (saved?.stage ?? "waiting")) return false;
+  if (row.stage === "waiting") return true;
+  return row.dueAt.getTime() === saved?.dueAt.getTime() && row.alertAt.getTime() === saved.alertAt.getTime();
+}
 
-/** Writes only what differs, since each write to a task starts another pass. */
-export async function saveProgress(
-  db: Database,
-  { due, before, after, now }: { due: DueTask[]; before: Map<string, Reminder>; after: Reminder[]; now: Date },
-): Promise<void> {
+interface Pass {
+  due: DueTask[];
+  before: Map<string, Reminder>;
+  after: Reminder[];
+  now: Date;
+}
+
+/** Writes only what differs, since each write to a task makes the screens read again. */
+export async function saveProgress(db: Database, { due, before, after, now }: Pass): Promise<void> {
   const next = new Map(after.map((row) => [row.taskId, row]));
-  const ended = [...before.values()].filter(({ taskId }) => !next.has(taskId));
+  const rememberedSince = subDays(now, REMEMBERED_DAYS);
+  const writes: ((tx: Queries) => Promise<unknown>)[] = [];
+  const setNotificationId = (id: string, notificationId: string | null) =>
+    writes.push((tx) => tx.update(tasks).set({ notificationId }).where(eq(tasks.id, id)));
+
+  for (const row of after) {
+    if (!isSameProgress(row, before.get(row.taskId))) writes.push((tx) => writeProgress(tx, row));
+  }
+  for (const row of before.values()) {
+    if (next.has(row.taskId)) continue;
+    const remembered = row.dueAt <= now && row.alertAt > rememberedSince;
+    if (!remembered) writes.push((tx) => tx.delete(reminders).where(eq(reminders.taskId, row.taskId)));
+    else if (row.stage !== "answered") writes.push((tx) => writeProgress(tx, { ...row, stage: "answered" }));
+  }
+  for (const task of due) {
+    const notificationId = next.get(task.id)?.stage === "handed-over" ? alertId(task, "first") : null;
+    if (notificationId !== task.notificationId) setNotificationId(task.id, notificationId);
+  }
+  const finished = and(isNotNull(tasks.notificationId), or(eq(tasks.status, "done"), isNull(tasks.dueAt)));
+  for (const { id } of await db.select({ id: tasks.id }).from(tasks).where(finished)) setNotificationId(id, null);
+
+  if (writes.length === 0) return;
   await db.atomically(async (tx) => {
-    for (const row of after) if (fingerprint(row) !== fingerprint(before.get(row.taskId))) await writeProgress(tx, row);
-    for (const row of ended) {
-      const remembered = row.dueAt <= now && row.alertAt > subDays(now, REMEMBERED_DAYS);
-      if (!remembered) await tx.delete(reminders).where(eq(reminders.taskId, row.taskId));
-      else if (row.stage !== "answered") await writeProgress(tx, { ...row, stage: "answered" });
-    }
-    for (const task of due) {
-      const notificationId = next.get(task.id)?.stage === "handed-over" ? alertId(task, "first") : null;
-      if (notificationId !== task.notificationId) {
-        await tx.update(tasks).set({ notificationId }).where(eq(tasks.id, task.id));
-      }
-    }
-    const dueIds = tx.select({ id: tasks.id }).from(tasks).where(hasReminder());
-    const stale = and(isNotNull(tasks.notificationId), notInArray(tasks.id, dueIds));
-    if (await tx.select({ id: tasks.id }).from(tasks).where(stale).get()) {
-      await tx.update(tasks).set({ notificationId: null }).where(stale);
-    }
+    for (const write of writes) await write(tx);
   });
 }

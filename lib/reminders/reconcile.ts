@@ -25,6 +25,7 @@ export function createReconciler({ db, now, region, phone, settings, inCall }: R
   const armed = new Map<string, string>();
   const unheard: Period[] = [];
   const endedCalls: Period[] = [];
+  let armedUnder = "";
   let prepared = false;
 
   async function run(): Promise<Problem[]> {
@@ -35,12 +36,17 @@ export function createReconciler({ db, now, region, phone, settings, inCall }: R
     const [blind, calls] = [[...unheard], inCall() ? [] : [...endedCalls]];
     const startedAt = now();
     const [problems, lastRearm] = [await phone.problems(), await phone.lastRearm()];
+    // Whatever else drops an alarm or makes it inexact also ends this run of the app.
+    const conditions = `${problems} ${lastRearm.getTime()}`;
+    if (conditions !== armedUnder) armed.clear();
+    armedUnder = conditions;
     // In this order, an alarm that rings between the two reads is in both, and never in neither.
     const listed = new Set(await phone.listed());
     const shown = new Set(await phone.shown());
     const [due, before] = [await readDueTasks(db), await readProgress(db)];
     // For one that fell due during these reads, they cannot say whether it rang.
-    if (due.some(({ dueAt }) => dueAt > startedAt && dueAt <= now())) return run();
+    const next = due.find(({ dueAt }) => dueAt > startedAt);
+    if (next && next.dueAt <= now()) return run();
     const plan = planReminders({
       now: startedAt,
       tasks: due,
@@ -66,17 +72,17 @@ export function createReconciler({ db, now, region, phone, settings, inCall }: R
     for (const id of listed) if (!wanted.has(id) || showing.has(id)) await phone.disarm(id);
     for (const id of armed.keys()) if (!wanted.has(id) || !listed.has(id)) armed.delete(id);
     const justArmed = new Set<string>();
-    for (const alert of plan.alarms) {
-      const content = JSON.stringify(alert);
-      if (armed.get(alert.id) === content) continue;
-      await phone.arm(alert);
-      armed.set(alert.id, content);
-      if (!shown.has(alert.id)) justArmed.add(alert.id);
+    for (const { id, at, version, words } of plan.alarms) {
+      if (armed.get(id) === version) continue;
+      await phone.arm(words(), at);
+      armed.set(id, version);
+      if (!shown.has(id)) justArmed.add(id);
     }
 
     // Android ignores an alarm whose time passed before this step had set it.
+    const endedAt = now().getTime();
     const overtaken = plan.progress.filter(
-      ({ taskId: id, dueAt }) => justArmed.has(alertId({ id, dueAt }, "first")) && dueAt <= now(),
+      ({ taskId: id, dueAt }) => dueAt.getTime() <= endedAt && justArmed.has(alertId({ id, dueAt }, "first")),
     );
     for (const row of overtaken) row.stage = "waiting";
     await saveProgress(db, { due, before, after: plan.progress, now: startedAt });
@@ -89,8 +95,6 @@ export function createReconciler({ db, now, region, phone, settings, inCall }: R
 
   return {
     run,
-    /** Android may have dropped the alarms, or set them inexactly, so the next pass sets each again. */
-    distrustAlarms: () => armed.clear(),
     noteUnheard: (period: Period) => void unheard.push(period),
     noteEndedCall: (period: Period) => void endedCalls.push(period),
   };

@@ -9,10 +9,6 @@ export interface Alert {
   buttons: "call" | "task" | "none";
 }
 
-export interface TimedAlert extends Alert {
-  at: Date;
-}
-
 export type PressAction = "open" | "call" | "snooze" | "done";
 
 export interface Press {
@@ -36,7 +32,7 @@ export interface ReminderPhone {
   shown(): Promise<string[]>;
   lastRearm(): Promise<Date>;
   /** Does nothing, silently, if the time has passed. */
-  arm(alert: TimedAlert): Promise<void>;
+  arm(alert: Alert, at: Date): Promise<void>;
   disarm(id: string): Promise<void>;
   show(alert: Alert): Promise<void>;
   dismiss(id: string): Promise<void>;

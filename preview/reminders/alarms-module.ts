@@ -8,11 +8,12 @@ const NOTICE = "alarms:overdue";
 /** Stands in for modules/alarms, and for the library's own receiver, which sets the saved alarms again. */
 export function createSimulatedAlarms(handset: Handset, { store, schedule, post }: AlarmClock): AlarmsModule {
   const { permissions, shade } = handset;
+  const safetyNet = handset.keep("safety-net", { dueTimes: [] as number[], noticeChannel: "", lastRearm: 0 });
 
   function rearm() {
-    const { requests, dueTimes, noticeChannel } = store.getState();
-    Object.values(requests).forEach(schedule);
-    store.setState({ lastRearm: handset.now() });
+    const { dueTimes, noticeChannel } = safetyNet.getState();
+    Object.values(store.getState().requests).forEach(schedule);
+    safetyNet.setState({ lastRearm: handset.now() });
     const overdue = dueTimes.filter((at) => at <= handset.now()).length;
     if (overdue === 0) return;
     const body = overdue === 1 ? "1 reminder is waiting." : `${overdue} reminders are waiting.`;
@@ -32,11 +33,11 @@ export function createSimulatedAlarms(handset: Handset, { store, schedule, post 
       store.setState(({ blockedChannels }) => ({ blockedChannels: blockedChannels.filter((id) => id !== channelId) }));
       await handset.resume();
     },
-    getLastRearm: async () => store.getState().lastRearm,
-    setDueTimes: async (dueTimes, noticeChannel) => store.setState({ dueTimes, noticeChannel }),
+    getLastRearm: async () => safetyNet.getState().lastRearm,
+    setDueTimes: async (dueTimes, noticeChannel) => safetyNet.setState({ dueTimes, noticeChannel }),
     clearOverdueNotice: async () => shade.remove(NOTICE),
     async erase() {
-      store.setState({ dueTimes: [], lastRearm: 0 });
+      safetyNet.setState({ dueTimes: [], lastRearm: 0 });
       shade.remove(NOTICE);
     },
   };

@@ -1,3 +1,5 @@
+import { shallow } from "zustand/vanilla/shallow";
+
 import type { Handset } from "../handset";
 
 const ALARM_LIMIT = 500;
@@ -32,9 +34,6 @@ export function createAlarmClock(handset: Handset) {
     blockedChannels: [] as string[],
     categories: {} as Record<string, SimulatedButton[]>,
     restricted: false,
-    dueTimes: [] as number[],
-    noticeChannel: "",
-    lastRearm: 0,
   });
 
   function remove(id: string) {
@@ -45,6 +44,8 @@ export function createAlarmClock(handset: Handset) {
     const lead = request.at - handset.now();
     if (lead < 0) return remove(request.id);
     const { requests, alarms } = store.getState();
+    // Each start of the app sets every alarm again, and each change here is a write to the browser's storage.
+    if (alarms[request.id]?.exact && shallow(requests[request.id], request)) return;
     const full = !alarms[request.id] && Object.keys(alarms).length >= ALARM_LIMIT;
     const exact = permissions.has("exactAlarms");
     const alarm = { ringsAt: request.at + (exact ? 0 : Math.min(HOUR_MS, lead * 0.75)), exact };

@@ -166,6 +166,31 @@ describe("answering", () => {
   });
 });
 
+describe("the cost of a pass", () => {
+  test("coming back to the app sets no alarm again, and a new task sets only its own, in one pass", async () => {
+    const rig = await reminderRig();
+    await rig.promise(30);
+    rig.log.requests.length = 0;
+    await rig.open();
+    expect(rig.log.requests).not.toContain("scheduleNotificationAsync");
+
+    rig.log.requests.length = 0;
+    await rig.app.tasks.create({ title: "Post it", type: "todo", dueAt: rig.in(40) });
+    await expect.poll(() => rig.log.requests).toContain("clearOverdueNotice");
+    await new Promise((resolve) => setTimeout(resolve, 50));
+    const timesAsked = (name) => rig.log.requests.filter((asked) => asked === name).length;
+    expect([timesAsked("scheduleNotificationAsync"), timesAsked("setDueTimes")]).toEqual([1, 1]);
+  });
+
+  test("a new title reaches an alarm that is already set", async () => {
+    const rig = await reminderRig();
+    const { id } = await rig.promise(30);
+    await rig.app.tasks.update(id, { title: "Send the new quote" });
+    await rig.settle();
+    expect(rig.alarms().map(({ body }) => body)).toEqual(["Send the new quote", "Send the new quote"]);
+  });
+});
+
 describe("Android's faults", () => {
   test("off across the due time: a notice with no JavaScript, then the reminder itself", async () => {
     const rig = await reminderRig();

@@ -25,7 +25,7 @@ export async function reminderRig({ start = undefined, sqlite = new Sqlite(":mem
   const storage = memoryStorage();
   const connection = libsqlConnection(sqlite);
   const db = createDatabase(async () => connection);
-  const log = { rings: [], screens: [], calls: [], failures: [] };
+  const log = { rings: [], screens: [], calls: [], requests: [], failures: [] };
   const onFailure = (error) => void (error instanceof Killed || log.failures.push(error));
   let app = null;
   /** How many more calls to Android or the database the app survives. */
@@ -36,7 +36,8 @@ export async function reminderRig({ start = undefined, sqlite = new Sqlite(":mem
   async function launch() {
     if (app) return;
     const run = { alive: true, stop: () => {} };
-    function step() {
+    function step(name) {
+      log.requests.push(name);
       if (run.alive && fuse-- <= 0) {
         fuse = Infinity;
         void handset.killApp();
@@ -46,7 +47,7 @@ export async function reminderRig({ start = undefined, sqlite = new Sqlite(":mem
     const mortal = (api, names = Object.keys(api)) =>
       Object.assign(
         Object.create(api),
-        Object.fromEntries(names.map((name) => [name, (...args) => (step(), api[name](...args))])),
+        Object.fromEntries(names.map((name) => [name, (...args) => (step(name), api[name](...args))])),
       );
     const asyncNames = Object.keys(android.notifications).filter((name) => name.endsWith("Async"));
     const context = testContext(handset, mortal(db, ["select", "insert", "atomically"]));
@@ -75,7 +76,7 @@ export async function reminderRig({ start = undefined, sqlite = new Sqlite(":mem
     app = null;
   });
   android.onLaunch(launch);
-  handset.onResume(() => app?.engine.refresh().catch(onFailure));
+  handset.onResume(() => app?.engine.reconcile().catch(onFailure));
 
   const rig = {
     handset,
