@@ -115,7 +115,8 @@ export function createWebDavDrive({ fetch, folderUrl, tokens, newId }: WebDavOpt
           await move(send, temporary, BACKUP_NAME);
         });
       } catch (error) {
-        await exchange(REPLY_TIMEOUT_MS, signal, (send) => send("DELETE", temporary)).catch(() => {});
+        // Without the signal, or a stopped upload would leave its temporary file on the drive for good.
+        await exchange(REPLY_TIMEOUT_MS, undefined, (send) => send("DELETE", temporary)).catch(() => {});
         throw error;
       }
     },

@@ -1,4 +1,4 @@
-import { readFileSync } from "node:fs";
+import { readdirSync, readFileSync } from "node:fs";
 import { AuthRequest } from "expo-auth-session/build/AuthRequest";
 import { TokenError } from "expo-auth-session/build/Errors";
 import { exchangeCodeAsync, refreshAsync } from "expo-auth-session/build/TokenRequest";
@@ -39,7 +39,7 @@ afterEach(() => servers.stop());
 
 const storedCopy = () => readFileSync(`${servers.folder}/calls/call-manager.backup`);
 
-async function signedInPhone() {
+async function signedInPhone(send = fetch) {
   const phone = await syncingPhone();
   const config = readDriveConfig(servers.config);
   const auth = { AuthRequest, TokenError, exchangeCodeAsync, refreshAsync };
@@ -49,7 +49,7 @@ async function signedInPhone() {
     secrets: phone.secrets,
     redirectUri: "callmanager://settings/sync",
   });
-  phone.drive = createWebDavDrive({ fetch, folderUrl: config.folderUrl, tokens: account, newId: phone.newId });
+  phone.drive = createWebDavDrive({ fetch: send, folderUrl: config.folderUrl, tokens: account, newId: phone.newId });
   await phone.engine.signIn(account);
   return Object.assign(phone, { account });
 }
@@ -121,6 +121,16 @@ test.each([
   servers.fault = null;
   await two.engine.sync();
   expect(await two.texts()).toContain("new e");
+});
+
+test("a sync that is stopped during its upload leaves no file on the drive", async () => {
+  const phone = await signedInPhone(async (url, request) => {
+    const reply = await fetch(url, request);
+    if (request.method === "PUT" && reply.ok) await phone.engine.stop();
+    return reply;
+  });
+  await expect(phone.engine.sync()).rejects.toThrow("Stopped");
+  await expect.poll(() => readdirSync(`${servers.folder}/calls`), { timeout: 10_000 }).toEqual([]);
 });
 
 test("a drive that is half set, or not on HTTPS, is refused", () => {
