@@ -49,3 +49,9 @@ export const useMirrorStatus = () => useStore(contactEngine.status);
 
 /** True once Android has said that contacts may not be read. Lists then show numbers only. */
 export const useNumbersOnly = () => useStore(contactEngine.status, ({ access }) => (access ?? "granted") !== "granted");
+
+/** Gives the name to show for a record. Its stored name gives way to its number while contacts may not be read. */
+export function useShownName() {
+  const numbersOnly = useNumbersOnly();
+  return ({ name, number }: Pick<Party, "name" | "number">) => (numbersOnly && number ? null : name);
+}

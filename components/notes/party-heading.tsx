@@ -5,6 +5,7 @@ import { Pressable, View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { useShownName } from "@/hooks/use-contacts";
 import { useHomeRegion } from "@/hooks/use-region";
 import { partyPath, partyTitle, type Party } from "@/lib/contacts/party";
 
@@ -17,6 +18,7 @@ export function PartyHeading({
   children?: ReactNode;
 }) {
   const region = useHomeRegion();
+  const name = useShownName()(party);
   const path = partyPath(party);
   const Body = path ? Pressable : View;
   return (
@@ -25,10 +27,10 @@ export function PartyHeading({
       onPress={path ? () => router.push(path) : undefined}
       className="min-h-12 flex-row items-center gap-3"
     >
-      <Avatar name={party.name} photoUri={party.photoUri} size={48} />
+      <Avatar name={name} photoUri={party.photoUri} size={48} />
       <View className="flex-1">
         <Text variant="heading" numberOfLines={1} className="text-[19px] leading-[25px]">
-          {partyTitle(party, region)}
+          {partyTitle({ name, number: party.number }, region)}
         </Text>
         {children}
       </View>

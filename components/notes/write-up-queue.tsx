@@ -12,6 +12,7 @@ import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useAction } from "@/hooks/use-action";
 import { useWriteUpQueue } from "@/hooks/use-calls";
+import { useShownName } from "@/hooks/use-contacts";
 import { useHomeRegion } from "@/hooks/use-region";
 import { useFormats, useNow } from "@/hooks/use-time";
 import { partyTitle, type Party } from "@/lib/contacts/party";
@@ -22,6 +23,7 @@ export function WriteUpQueue({ className }: { className?: string }) {
   const waiting = useWriteUpQueue().data ?? [];
   const [listing, setListing] = useState(false);
   const region = useHomeRegion();
+  const shownName = useShownName();
   const formats = useFormats();
   const now = useNow();
   const skip = useAction(async (ids: string[]) => {
@@ -31,7 +33,7 @@ export function WriteUpQueue({ className }: { className?: string }) {
 
   const [newest] = waiting;
   if (!newest) return null;
-  const who = (party: Party) => partyTitle(party, region);
+  const who = (party: Party) => partyTitle({ name: shownName(party), number: party.number }, region);
 
   function open(id: string) {
     setListing(false);
@@ -63,7 +65,7 @@ export function WriteUpQueue({ className }: { className?: string }) {
                     <Text variant="hint">{formats.moment(call.startedAt, now)}</Text>
                   </>
                 }
-                leading={<Avatar name={call.name} photoUri={call.photoUri} />}
+                leading={<Avatar name={shownName(call)} photoUri={call.photoUri} />}
                 onPress={() => open(call.id)}
                 after={
                   <IconButton

@@ -10,7 +10,7 @@ import { Icon, IconTile } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { Tag } from "@/components/ui/tag";
 import { Text } from "@/components/ui/text";
-import { useNumbersOnly } from "@/hooks/use-contacts";
+import { useNumbersOnly, useShownName } from "@/hooks/use-contacts";
 import { usePlaceCall } from "@/hooks/use-place-call";
 import { useHomeRegion } from "@/hooks/use-region";
 import { useFormats } from "@/hooks/use-time";
@@ -54,7 +54,7 @@ export function CallRow({ call, day, anonymous }: CallRowProps) {
   const formats = useFormats();
   const placeCall = usePlaceCall();
   const numbersOnly = useNumbersOnly();
-  const name = numbersOnly && call.number ? null : call.name;
+  const name = useShownName()(call);
   const who = partyTitle({ name, number: call.number }, useHomeRegion());
   const { icon, tone } = DIRECTIONS[call.direction];
   const length = lengthOf(call);

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import { IconTile } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
-import { useNumbersOnly } from "@/hooks/use-contacts";
+import { useShownName } from "@/hooks/use-contacts";
 import { useHomeRegion } from "@/hooks/use-region";
 import { partyTitle } from "@/lib/contacts/party";
 import type { Writing } from "@/lib/search/engine";
@@ -12,7 +12,7 @@ import type { SearchTerms } from "@/lib/search/terms";
 
 export function WritingRow({ writing, terms, day }: { writing: Writing; terms: SearchTerms; day: string }) {
   const { before, match, after } = snippetOf(writing.words, terms);
-  const name = useNumbersOnly() && writing.number ? null : writing.name;
+  const name = useShownName()(writing);
   const isNote = writing.kind === "note";
   return (
     <ListRow

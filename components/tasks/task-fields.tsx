@@ -14,6 +14,7 @@ import { Icon } from "@/components/ui/icon";
 import { MomentFields } from "@/components/ui/moment-fields";
 import { Segmented } from "@/components/ui/segmented";
 import { Text } from "@/components/ui/text";
+import { useShownName } from "@/hooks/use-contacts";
 import { useHomeRegion } from "@/hooks/use-region";
 import type { TaskFormValues } from "@/hooks/use-task-form";
 import { NOBODY, type Party } from "@/lib/contacts/party";
@@ -64,7 +65,8 @@ export function ContactField({ form }: FieldProps) {
   const name = useWatch({ control: form.control, name: "name" });
   const region = useHomeRegion();
   const [picking, setPicking] = useState(false);
-  const who = [name, field.value && formatNumber(field.value, region)].filter(Boolean).join(" · ");
+  const shownName = useShownName()({ name, number: field.value });
+  const who = [shownName, field.value && formatNumber(field.value, region)].filter(Boolean).join(" · ");
 
   function choose(party: Party) {
     for (const key of ["numberKey", "contactId", "name"] as const) form.setValue(key, party[key]);

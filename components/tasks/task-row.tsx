@@ -9,6 +9,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { Tag } from "@/components/ui/tag";
 import { Text } from "@/components/ui/text";
 import type { Task } from "@/drizzle/schema";
+import { useShownName } from "@/hooks/use-contacts";
 import { usePlaceCall } from "@/hooks/use-place-call";
 import { useHomeRegion } from "@/hooks/use-region";
 import { useTaskActions } from "@/hooks/use-task-actions";
@@ -52,7 +53,8 @@ export function TaskRow({ task, className }: { task: Task; className?: string })
   // It holds the task, because a list can give this row another one while the menu is open.
   const [menuFor, setMenuFor] = useState<Task | null>(null);
   const done = task.status === "done";
-  const who = task.name || task.number ? partyTitle(task, region) : null;
+  const name = useShownName()(task);
+  const who = name || task.number ? partyTitle({ name, number: task.number }, region) : null;
 
   return (
     <>

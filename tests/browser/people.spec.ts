@@ -78,8 +78,11 @@ test("a stranger's call and note link up once the number is saved", async ({ pag
 test("without the permission there are numbers only, and a way to grant it", async ({ page, phone }) => {
   await phone.start({ contacts: [MARA] });
   await phone.takeCall();
+  await phone.note.fill("cb tmrw 3pm");
   await phone.button("Save").click();
   await phone.simulator.setPermission("contacts", false);
+  await phone.tab("Tasks").click();
+  await expect(phone.button("Call (202) 555-0143")).toBeVisible();
   await phone.tab("Recents").click();
   await expect(row(page, "\\(202\\) 555-0143")).toBeVisible();
   await phone.tab("Contacts").click();
