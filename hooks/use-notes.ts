@@ -1,13 +1,11 @@
 import { keepPreviousData } from "@tanstack/react-query";
 
 import { calls, notes } from "@/drizzle/schema";
-import type { Party } from "@/lib/contacts/party";
+import type { Someone } from "@/lib/contacts/party";
 import { lastNoteAbout, notesAbout } from "@/lib/notes/queries";
 import { db } from "@/runtime/context";
 
 import { useRecords } from "./use-records";
-
-type Someone = Pick<Party, "contactId" | "numberKey">;
 
 /** Its data is null when there is none, as for a withheld caller. */
 export function useLastNote({ contactId, numberKey }: Someone, exceptCallId?: string) {
@@ -18,7 +16,7 @@ export function useLastNote({ contactId, numberKey }: Someone, exceptCallId?: st
 
 /** Newest first. */
 export function useNotesAbout({ contactId, numberKey }: Someone, limit: number) {
-  const read = async () => notesAbout(db, { contactId, numberKey }, limit);
+  const read = () => notesAbout(db, { contactId, numberKey }, limit);
   return useRecords(["notes-about", contactId, numberKey, limit], [notes, calls], read, {
     placeholderData: keepPreviousData,
   });

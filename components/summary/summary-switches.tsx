@@ -3,7 +3,7 @@ import { useState } from "react";
 
 import { OptionSwitch } from "@/components/ui/options";
 import { useAction } from "@/hooks/use-action";
-import { useFeature } from "@/hooks/use-premium";
+import { usePremium } from "@/hooks/use-premium";
 import { changeSettings, useSetting } from "@/hooks/use-settings";
 import { useSummaryConsent, useSummaryServer } from "@/hooks/use-summary";
 import { summaryEngine } from "@/runtime/summary";
@@ -33,7 +33,7 @@ export function ConsentSwitch() {
 }
 
 export function AutomaticSwitch() {
-  const allowed = useFeature("autoSummary");
+  const allowed = usePremium();
   const wanted = useSetting("autoSummary");
   return (
     <OptionSwitch

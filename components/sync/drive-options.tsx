@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import { Button } from "@/components/ui/button";
 import { OptionGroup, OptionInfo, OptionLink, OptionSwitch } from "@/components/ui/options";
 import { useAction } from "@/hooks/use-action";
-import { useFeature } from "@/hooks/use-premium";
+import { usePremium } from "@/hooks/use-premium";
 import { changeSettings, useSetting } from "@/hooks/use-settings";
 import { useIsSyncBusy, useSyncNow, type Drive } from "@/hooks/use-sync";
 import { useFormats, useNow } from "@/hooks/use-time";
@@ -21,7 +21,7 @@ function useStatus(onDrive: boolean): string {
 }
 
 export function DriveOptions({ host, account, signedIn, onSignedOut }: Drive & { onSignedOut: () => unknown }) {
-  const paid = useFeature("sync");
+  const paid = usePremium();
   const daily = useSetting("syncEnabled");
   const status = useStatus(host !== undefined);
   const busy = useIsSyncBusy();

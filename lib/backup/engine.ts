@@ -5,15 +5,9 @@ import type { Queries } from "@/lib/database/types";
 import { packBody, packFrame, type Backup, type Manifest } from "./body";
 import { createMergePlan, type Checkpoint } from "./merge";
 import { toPages } from "./pages";
-import { deleteAllRows, forEachBatch, giveWay, insertRows } from "./rows";
+import { countRows, deleteAllRows, forEachBatch, giveWay, insertRows } from "./rows";
 import { COPIED_TABLES } from "./tables";
 import type { Bytes, Row } from "./types";
-
-async function countRows(db: Queries): Promise<number> {
-  const counts = COPIED_TABLES.map(({ name }) => sql`(select count(*) from ${sql.identifier(name)})`);
-  const [row] = await db.values<[number]>(sql`select ${sql.join(counts, sql` + `)}`);
-  return row?.[0] ?? 0;
-}
 
 /** This phone's records as a backup's body, as they would stand after `plan`. The app stays usable meanwhile. */
 export async function exportRecords(
@@ -24,7 +18,7 @@ export async function exportRecords(
 ): Promise<Bytes> {
   const manifest: Manifest = { createdAt: now.getTime(), tables: [] };
   const frames: Bytes[] = [];
-  const expected = await countRows(db);
+  const expected = await countRows(db, COPIED_TABLES);
   let written = 0;
 
   for (const table of COPIED_TABLES) {

@@ -16,6 +16,12 @@ const columnsOf = (table: CopiedTable) => eachColumn(table, (column) => column);
 /** Lets taps and frames through. A timer would not do: Android pauses those while the app is in the background. */
 export const giveWay = (db: Queries) => db.run(sql`select 1`);
 
+export async function countRows(db: Queries, tables: CopiedTable[]): Promise<number> {
+  const counts = tables.map((table) => sql`(select count(*) from ${nameOf(table)})`);
+  const [total] = await db.get<[number]>(sql`select ${sql.join(counts, sql` + `)}`);
+  return total;
+}
+
 /** Plain `rowid` would name the markers' own column, since SQL ignores case. */
 async function selectRows(db: Queries, table: CopiedTable, condition: SQL) {
   const found = await db.values<Row[string][]>(

@@ -1,13 +1,10 @@
 import { getTableColumns, getTableName } from "drizzle-orm";
 import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 
-import { contactNumbers, contacts, deletions, reminders, summaries } from "@/drizzle/schema";
+import { deletions, summaries } from "@/drizzle/schema";
 import { ALL_TABLES } from "@/lib/database/tables";
 
 import type { Row } from "./types";
-
-/** Rebuilt on each phone, and never copied. */
-export const LOCAL_TABLES: SQLiteTable[] = [contacts, contactNumbers, reminders];
 
 /** These hold on one phone only, in whichever table they appear. */
 export const LOCAL_COLUMNS = ["contactId", "notificationId", "awaitsWriteUp", "attempts", "retryAt"];

@@ -2,7 +2,7 @@ import type { SettingsStore } from "@/lib/settings/store";
 
 import type { BillingService } from "./types";
 
-/** Copies the store's answer into the settings, where the gate can read it without waiting. */
+/** Copies the store's answer into the settings, where it can be read without waiting. */
 export function createBillingEngine({ service, settings }: { service: BillingService; settings: SettingsStore }) {
   async function refresh(): Promise<boolean> {
     const premium = await service.isPremium();

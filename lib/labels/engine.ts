@@ -1,9 +1,11 @@
+import { eq } from "drizzle-orm";
+
 import { labels } from "@/drizzle/schema";
 import type { EngineContext } from "@/lib/context";
 import { deleteWithMarker } from "@/lib/database/deletions";
-import { moveRow } from "@/lib/database/ordering";
 import type { Queries } from "@/lib/database/types";
 import { Refusal } from "@/lib/failure";
+import { reorder } from "@/lib/reorder";
 import { foldText } from "@/lib/text/fold";
 
 import { labelSchema, type LabelInput } from "./types";
@@ -31,7 +33,12 @@ export function createLabelEngine({ db, now }: Pick<EngineContext, "db" | "now">
           .onConflictDoUpdate({ target: labels.id, set });
       }),
 
-    move: (id: string, step: -1 | 1) => db.atomically((tx) => moveRow(tx, labels, id, step, now())),
+    move: (id: string, step: -1 | 1) =>
+      db.atomically(async (tx) => {
+        for (const label of reorder(await inOrder(tx), id, step)) {
+          await tx.update(labels).set({ order: label.order, updatedAt: now() }).where(eq(labels.id, label.id));
+        }
+      }),
 
     /** Calls keep the id, which then shows as nothing. Rewriting them all would make each win the next merge. */
     remove: (id: string) => db.atomically((tx) => deleteWithMarker(tx, labels, id, now())),

@@ -11,7 +11,7 @@ import { selectNamedTasks } from "@/lib/tasks/queries";
 
 import type { SearchTerms } from "./terms";
 
-export const GROUP_LIMIT = 20;
+const GROUP_LIMIT = 20;
 
 /** A note or a summary. */
 export interface Writing {

@@ -2,7 +2,6 @@ import { addSeconds } from "date-fns/addSeconds";
 import { and, eq, min } from "drizzle-orm";
 
 import { summaries, type Summary } from "@/drizzle/schema";
-import { hasFeature } from "@/lib/billing/gate";
 import type { EngineContext } from "@/lib/context";
 import { forgetDeletion } from "@/lib/database/deletions";
 import type { Queries } from "@/lib/database/types";
@@ -176,7 +175,7 @@ export function createSummaryEngine({ db, now, settings, server, serviceFor, isO
 
     /** The automatic run, for a pause in typing and for leaving the note. */
     async noteSettled(callId: string, noteStored?: Promise<void>) {
-      const automatic = settings.get().autoSummary && hasFeature(settings.get(), "autoSummary");
+      const automatic = settings.get().autoSummary && settings.get().premium;
       await (automatic && consented() ? ask(callId, noteStored, { again: false }) : noteStored);
     },
 

@@ -6,7 +6,6 @@ import { exportRecords, replaceRecords } from "@/lib/backup/engine";
 import { fingerprintOf } from "@/lib/backup/envelope";
 import { applyMerge, createMergePlan, planMerge } from "@/lib/backup/merge";
 import type { Bytes, Cipher, FileExchange } from "@/lib/backup/types";
-import { hasFeature } from "@/lib/billing/gate";
 import type { EngineContext } from "@/lib/context";
 import type { Queries } from "@/lib/database/types";
 import { DriveFault, type DriveAccount, type DriveService } from "@/lib/drive/types";
@@ -76,7 +75,7 @@ export function createSyncEngine({ db, now, settings, secrets, cipher, files, dr
 
   /** `code` opens another phone's copy and becomes this phone's code. `afresh` sets the drive's copy aside first. */
   async function sync({ code, afresh }: { code?: string; afresh?: boolean } = {}): Promise<void> {
-    if (!hasFeature(settings.get(), "sync")) throw new Refusal("Sync is part of Premium.");
+    if (!settings.get().premium) throw new Refusal("Sync is part of Premium.");
     return outsideCall(async (job) => {
       lastTry.setState({ at: now().getTime(), failure: null });
       try {

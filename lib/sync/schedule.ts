@@ -1,9 +1,8 @@
-import { hasFeature } from "@/lib/billing/gate";
 import type { Settings } from "@/lib/settings/types";
 
 const HOUR_MS = 60 * 60_000;
 
-export const syncsDaily = (settings: Settings) => settings.syncEnabled && hasFeature(settings, "sync");
+export const syncsDaily = (settings: Settings) => settings.syncEnabled && settings.premium;
 
 /** A time in the future means that the clock was put back, and must not hold the sync up. */
 const hasPassed = (ms: number, since: number | null, now: Date) =>

@@ -5,6 +5,7 @@ import type { EngineContext } from "@/lib/context";
 import { deleteWithMarker, forgetDeletion } from "@/lib/database/deletions";
 import type { Queries } from "@/lib/database/types";
 import { Refusal } from "@/lib/failure";
+import { reorder } from "@/lib/reorder";
 
 import { STANDARD_TEMPLATES, templateRules, type Template, type TemplateFields } from "./types";
 
@@ -21,7 +22,7 @@ export async function listTemplates(db: Queries): Promise<Template[]> {
   ]);
   const taken = new Set([...rows, ...removed].map(({ id }) => id));
   const untouched = STANDARD_TEMPLATES.filter(({ id }) => !taken.has(id));
-  return [...untouched, ...rows].sort((one, other) => one.order - other.order);
+  return [...untouched, ...rows].sort((one, other) => one.order - other.order || (one.id < other.id ? -1 : 1));
 }
 
 export function createTemplateEngine({ db, now, newId }: Pick<EngineContext, "db" | "now" | "newId">) {
@@ -42,15 +43,9 @@ export function createTemplateEngine({ db, now, newId }: Pick<EngineContext, "db
         await put(tx, { ...result.data, id, order });
       }),
 
-    move: (id: string, by: -1 | 1) =>
+    move: (id: string, step: -1 | 1) =>
       db.atomically(async (tx) => {
-        const all = await listTemplates(tx);
-        const from = all.findIndex((template) => template.id === id);
-        if (from < 0 || !all[from + by]) return;
-        all.splice(from + by, 0, ...all.splice(from, 1));
-        for (const [order, template] of all.entries()) {
-          if (template.order !== order) await put(tx, { ...template, order });
-        }
+        for (const template of reorder(await listTemplates(tx), id, step)) await put(tx, template);
       }),
 
     remove: (id: string) => db.atomically((tx) => deleteWithMarker(tx, templates, id, now())),

@@ -1,16 +1,15 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { mkdtempSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import fc from "fast-check";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, test } from "vitest";
 
 import { notes, tasks } from "@/drizzle/schema";
 
 import { bundleForNode } from "../support/bundle.mjs";
 import { testDatabase } from "../support/database";
+import { temporaryFolder } from "../support/temporary-folder";
 
 /** Resolves with the writes that were confirmed before the kill. */
 async function writeUntilKilled(script, file, run, afterMs) {
@@ -27,8 +26,7 @@ async function writeUntilKilled(script, file, run, afterMs) {
 
 test("after a kill at any point the database opens, and holds every confirmed write whole", async () => {
   const script = await bundleForNode("tests/support/writer-to-kill.ts", ".cache/writer-to-kill.mjs");
-  const folder = mkdtempSync(join(tmpdir(), "call-manager-"));
-  onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
+  const folder = temporaryFolder();
   // The first few kills land in and around the migration of a new file.
   const kills = [0, 2, 5, 10, 20].map((ms) => [`new-${ms}.db`, ms]);
   kills.push(...fc.sample(fc.integer({ min: 10, max: 250 }), { seed: 8, numRuns: 15 }).map((ms) => ["used.db", ms]));

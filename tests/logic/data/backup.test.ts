@@ -1,20 +1,22 @@
-import { copyFileSync, mkdtempSync, readFileSync } from "node:fs";
-import { tmpdir } from "node:os";
+import { copyFileSync, readFileSync } from "node:fs";
 import { getTableColumns, getTableName } from "drizzle-orm";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
-import { summaries, tasks } from "@/drizzle/schema";
+import { contactNumbers, contacts, reminders, summaries, tasks } from "@/drizzle/schema";
 import { packBody } from "@/lib/backup/body";
 import { sealEnvelope } from "@/lib/backup/envelope";
 import { parseRecoveryCode } from "@/lib/backup/recovery-code";
-import { COPIED_TABLES, LOCAL_COLUMNS, LOCAL_TABLES } from "@/lib/backup/tables";
+import { COPIED_TABLES, LOCAL_COLUMNS } from "@/lib/backup/tables";
 import { MAX_BACKUP_BYTES } from "@/lib/backup/types";
 import { ALL_TABLES } from "@/lib/database/tables";
 
 import { testDatabase } from "../../support/database";
 import { cipher, memoryDrive, syncingPhone } from "../../support/sync";
+import { temporaryFolder } from "../../support/temporary-folder";
 
+/** Rebuilt on each phone, and never copied. */
+const LOCAL_TABLES = [contacts, contactNumbers, reminders];
 const copied = ALL_TABLES.filter((table) => !LOCAL_TABLES.includes(table));
 
 async function saved(phone) {
@@ -120,7 +122,7 @@ describe("format 1", () => {
   }
 
   test("its database opens", async () => {
-    const copy = `${mkdtempSync(`${tmpdir()}/format-1-`)}/app.db`;
+    const copy = `${temporaryFolder()}/app.db`;
     copyFileSync(`${folder}/call-manager.db`, copy);
     await expectStoredRows(await syncingPhone(memoryDrive(), testDatabase(copy)));
   });

@@ -1,5 +1,4 @@
-import { mkdtempSync, readdirSync, readFileSync } from "node:fs";
-import { tmpdir } from "node:os";
+import { readdirSync, readFileSync } from "node:fs";
 import { expect, test, vi } from "vitest";
 
 import { calls } from "@/drizzle/schema";
@@ -11,12 +10,13 @@ import { createSummaryEngine } from "@/lib/summary/engine";
 
 import { testDatabase } from "../../support/database";
 import { memoryDrive, syncingPhone } from "../../support/sync";
+import { temporaryFolder } from "../../support/temporary-folder";
 
 const PHRASE = "marzipan-lighthouse";
 const never = () => new Promise(() => {});
 
 async function usedPhone() {
-  const folder = mkdtempSync(`${tmpdir()}/erase-`);
+  const folder = temporaryFolder();
   const phone = await syncingPhone(memoryDrive(), testDatabase(`${folder}/app.db`));
   phone.db.sqlite.exec("PRAGMA journal_mode = WAL");
   await phone.write("a", PHRASE, 1);
