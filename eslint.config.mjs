@@ -9,6 +9,13 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
   message: `${layer}/ imports only from the folders below it. See docs/architecture.md.`,
 }));
 
+const extractorZone = {
+  target: "./lib/!(action-items)/**",
+  from: "./lib/action-items",
+  except: ["engine", "facts", "wording", "types"].map((name) => `./${name}.ts`),
+  message: "The rest of the extractor is private. See docs/action-items.md.",
+};
+
 const NETWORK_ADAPTERS = ["lib/summary/*.device.ts", "lib/drive/*.device.ts"];
 const NETWORK_MESSAGE = "Only the summary and drive adapters may use the network.";
 const PUSH_CALLS =
@@ -52,7 +59,7 @@ export default defineConfig([
     files: SOURCE,
     rules: {
       "import/no-cycle": ["error", { ignoreExternal: true }],
-      "import/no-restricted-paths": ["error", { zones: layerZones }],
+      "import/no-restricted-paths": ["error", { zones: [...layerZones, extractorZone] }],
       // A logged error can hold note text or a number.
       "no-console": "error",
       "no-restricted-syntax": [

@@ -1,8 +1,6 @@
 import { readClauses } from "./clauses";
 import { resolveDue } from "./time/resolve";
-import type { ActionItem, Due, NoteContext, Region } from "./types";
-
-export { forgetCachedClauses } from "./cache";
+import type { ActionItem, Clause, Due, NoteContext, Region } from "./types";
 
 /** What is still to be done, in the order of the note. It is cheap enough to call on every keystroke. */
 export function findActionItems(text: string, context: NoteContext): ActionItem[] {
@@ -33,4 +31,9 @@ export function findDue(clause: string, { at, ...region }: Region & { at: Date }
   const dated = readClauses(clause).filter(({ due }) => due);
   const due = (dated.find(({ action }) => action) ?? dated[0])?.due;
   return due ? resolveDue(due.when, at, region) : null;
+}
+
+/** The note's clauses, exactly as written. Every action item's source is one of them. */
+export function splitClauses(text: string): Clause[] {
+  return readClauses(text).map(({ start, end }) => ({ text: text.slice(start, end), start }));
 }

@@ -1,21 +1,15 @@
-import { CONNECTORS, PREPOSITIONS } from "./lexicon/grammar";
+import { TITLE } from "./lexicon/links";
 import { VISITING } from "./lexicon/verbs";
-import { lineOf } from "./text/word-classes";
-import type { Word } from "./text/words";
+import { countWords, lineOf, plainAt, type Word } from "./text/words";
 
 const LONGEST_TITLE = 120;
-const LOOSE_END = /^(?:[,:-]|please|thanks|or|the|ok|too|though|as well|urgent|urgently|then)$/;
-const KEPT_AT_END = /^(?:in|on|off|over|through|around|before|after)$/;
-const REPORTED_END = /^[,-] (?:he|she|they) (?:said|says?|reckons?) $/;
 
 function withoutLooseEnd(words: Word[]): Word[] {
-  const reported = REPORTED_END.test(lineOf(words, words.length - 3));
-  let end = words.length - (reported ? 3 : 0);
+  let end = words.length - countWords(TITLE.reportedEnd.exec(lineOf(words, words.length - 3))?.[0]);
   for (; end > 0; end--) {
-    const plain = words[end - 1]?.plain ?? "";
-    if (plain === "by" && VISITING.test(words[end - 2]?.plain ?? "")) break;
-    if (!LOOSE_END.test(plain) && !CONNECTORS.has(plain) && !(PREPOSITIONS.has(plain) && !KEPT_AT_END.test(plain)))
-      break;
+    const plain = plainAt(words, end - 1);
+    const isVisit = plain === "by" && VISITING.has(plainAt(words, end - 2));
+    if (isVisit || TITLE.keptAtEnd.has(plain) || !TITLE.looseEnds.has(plain)) break;
   }
   return words.slice(0, end);
 }

@@ -1,10 +1,8 @@
 import type { SupportedItem } from "@/drizzle/schema";
-import { splitClauses } from "@/lib/action-items/clauses";
-import { findActionItems, findDue } from "@/lib/action-items/engine";
+import { findActionItems, findDue, splitClauses } from "@/lib/action-items/engine";
 import type { NoteContext } from "@/lib/action-items/types";
+import { withoutTime } from "@/lib/action-items/wording";
 import type { NoteItem } from "@/lib/notes/items";
-
-import { withoutTime } from "./wording";
 
 const THEIR_PART =
   /^(?:he|she|they)(?:['’]ll| will| (?:can|promised|offered|agreed to)|(?:['’]s|['’]re| is| are) (?:on|going to))\b|\b(?:his|her|their) (?:side|end|job)\b/i;

@@ -1,13 +1,12 @@
 import { findActionItems } from "@/lib/action-items/engine";
-import { verbClassOf } from "@/lib/action-items/text/word-classes";
+import { factsOf } from "@/lib/action-items/facts";
 import type { ActionItem } from "@/lib/action-items/types";
+import { isVerb, speltOut, timeWordsOf } from "@/lib/action-items/wording";
 import { Refusal } from "@/lib/failure";
 import { STANDARD_TEMPLATES } from "@/lib/templates/types";
 import { countOf } from "@/lib/text/count";
 
-import { factsOf } from "./facts";
 import { Unreachable, type SummaryReply, type SummaryRequest, type SummaryService } from "./types";
-import { speltOut, timeWordsOf } from "./wording";
 
 export const SUMMARY_MODES = ["working", "slow", "unreachable", "refusing"] as const;
 export type SummaryMode = (typeof SUMMARY_MODES)[number];
@@ -32,8 +31,7 @@ type Step = Pick<ActionItem, "title" | "owner"> & Partial<Pick<ActionItem, "sour
 /** A name keeps its capital, and the time is in the note's own words. */
 function nextStep({ title, owner, source = "", due }: Step): string {
   const [first = ""] = title.split(" ");
-  const isCommon =
-    owner === "me" ? verbClassOf(first.toLowerCase()) : /^(?:He|She|They|The|His|Her|Their)\b/.test(title);
+  const isCommon = owner === "me" ? isVerb(first) : /^(?:He|She|They|The|His|Her|Their)\b/.test(title);
   const lower = first.toLowerCase();
   const words = isCommon || speltOut(source).split(" ").includes(lower) ? lower + title.slice(first.length) : title;
   const when = due ? timeWordsOf(source) : "";

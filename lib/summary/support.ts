@@ -1,23 +1,14 @@
 import type { Note, SupportedItem } from "@/drizzle/schema";
-import { splitClauses } from "@/lib/action-items/clauses";
-import { findActionItems } from "@/lib/action-items/engine";
-import { DETERMINERS } from "@/lib/action-items/lexicon/grammar";
-import { isPastForm } from "@/lib/action-items/text/word-classes";
-import { TICK } from "@/lib/action-items/text/words";
+import { findActionItems, splitClauses } from "@/lib/action-items/engine";
+import { isClosed, plainTextOf, withoutTime } from "@/lib/action-items/wording";
 import { TITLE_LIMIT } from "@/lib/tasks/types";
 import { foldText } from "@/lib/text/fold";
-
-import { withoutTime, wordsOf } from "./wording";
 
 const FILLER = new Set(
   "a an the to of for on in at by with and or about from is are be will should need needs must i me my we our you your he him his she her they them their it this that please".split(
     " ",
   ),
 );
-const NEGATED = /\b(?:no|not|never|nothing|dont|cancell?ed)\b|n't\b/;
-/** Past tenses that leave the thing itself still to be done. */
-const STILL_OPEN =
-  /^(?:said|asked|agreed|promised|requested|wanted|needed|decided|offered|mentioned|suggested|expected)$/;
 const SEPARATORS = /,(?=\d{3})|\.00\b/g;
 /** Enough of a word to know it through its endings. */
 const STEM_LENGTH = 5;
@@ -29,27 +20,17 @@ function stemsOf(text: string): string[] {
     .map((word) => word.replace(/(?:ing|s)$/, "").slice(0, STEM_LENGTH));
 }
 
-/** "Sent the revised quote" is over, and "the revised quote" is not. */
-function isOver(clause: string): boolean {
-  return wordsOf(clause).some(
-    ({ plain }, at, words) =>
-      plain === TICK || (isPastForm(plain) && !STILL_OPEN.test(plain) && !DETERMINERS.has(words[at - 1]?.plain ?? "")),
-  );
-}
-
-function figuresOf(text: string): string[] {
-  const line = wordsOf(text)
-    .map(({ plain }) => plain)
-    .join(" ");
-  return line.replace(SEPARATORS, "").match(/\d+(?:\.\d+)?/g) ?? [];
-}
+const figuresOf = (text: string): string[] =>
+  plainTextOf(text)
+    .replace(SEPARATORS, "")
+    .match(/\d+(?:\.\d+)?/g) ?? [];
 
 /** Each clause and template, with its words. One that the phone reads as an action also has its title's, with shorthand spelt out. */
 function groundsOf(note: Pick<Note, "text" | "templates" | "createdAt">) {
   const found = findActionItems(note.text, { locale: "en", writtenAt: () => note.createdAt });
   const clauses = splitClauses(note.text).flatMap(({ text, start }) => {
     const item = found.find((candidate) => candidate.start === start);
-    if (!item && (NEGATED.test(foldText(text)) || isOver(text))) return [];
+    if (!item && isClosed(text)) return [];
     return { source: text, stems: stemsOf(`${text} ${item?.title ?? ""}`), isAction: item !== undefined };
   });
   const templates = note.templates.map(({ name, nextStep }) => ({

@@ -1,56 +1,40 @@
-import { ADVERBS, DETERMINERS, OTHER_PEOPLE } from "../lexicon/grammar";
-import { lineOf, plainAt } from "../text/word-classes";
-import type { Word } from "../text/words";
+import { ADVERBS, DETERMINERS, OTHER_PEOPLE, WRITER } from "../lexicon/grammar";
+import { OWNER, PROMISE } from "../lexicon/promises";
+import { lineOf, plainAt, type Word } from "../text/words";
 import { kindAt } from "./kind";
-import type { Intent, Phrase } from "./types";
+import type { Intent, Marked, Phrase } from "./types";
 
-export const FOR_WRITER = /^(?:\S+ ){1,4}?(?:me|us) /;
+export const THEIRS = { kind: "followup", owner: "them" } as const;
 
-export function skipAdverbs(words: Word[], from: number, step: 1 | -1): number {
-  let at = from;
-  while (ADVERBS.has(plainAt(words, at)) || (step < 0 && /^(?:is|are|am|have|has|do|will)$/.test(plainAt(words, at))))
-    at += step;
+/** Looks back past "is", "also" and the like. */
+export function subjectBefore(words: Word[], verb: number): number {
+  let at = verb - 1;
+  while (ADVERBS.has(plainAt(words, at)) || PROMISE.auxiliaries.has(plainAt(words, at))) at--;
   return at;
 }
 
-export const mine = (words: Word[], verb: number): Intent => ({
-  kind: kindAt(words, verb),
-  owner: "me",
-  verb,
-  titleFrom: verb,
-});
+export function mine(words: Word[], verb: number): Intent {
+  return { kind: kindAt(words, verb), owner: "me", verb, titleFrom: verb };
+}
 
 export function theirs({ words, lead }: Phrase, verb: number, subject: number): Intent {
-  if (subject < lead) return { kind: "followup", owner: "them", verb, titleFrom: lead, titleLead: "They" };
+  if (subject < lead) return { ...THEIRS, verb, titleFrom: lead, titleLead: "They" };
   // Dictation can put a long preamble before the subject.
   const isFar = subject - lead > 4;
-  const titleFrom = isFar ? subject - Number(DETERMINERS.has(plainAt(words, subject - 1))) : lead;
-  return { kind: "followup", owner: "them", verb, titleFrom };
+  return { ...THEIRS, verb, titleFrom: isFar ? subject - Number(DETERMINERS.has(plainAt(words, subject - 1))) : lead };
 }
 
 /** With no subject, "will call back" is the writer's unless the words around it say otherwise. */
-export function isTheirsUnspoken({ words, carry }: Phrase, verb: number, subject: number): boolean {
+export function isWriters({ words, carry }: Phrase, { force, marker, verb, subjectAt, subject }: Marked): boolean {
+  if (WRITER.has(subject) || (force === "assignment" && subject === "me")) return true;
+  if (subject && !OWNER.noSubject.has(subject)) return false;
+  if (force === "duty")
+    return !plainAt(words, marker).endsWith("s") && !OWNER.expected.test(lineOf(words, marker, marker + 2));
   const line = lineOf(words, verb);
-  if (
-    FOR_WRITER.test(line) ||
-    / (?:himself|herself|themselves) /.test(line) ||
-    /^(?:(?:pay|settle)(?= $| [£$€]| in full)|revert|come back (?:with|to)|be in touch|speak (?:to|with) (?:his|her|their)) /.test(
-      line,
-    )
-  )
+  if (OWNER.forWriter.test(line) || OWNER.theirs.test(line)) return false;
+  const kind = kindAt(words, verb);
+  const isPerson = ({ plain }: Word) => OTHER_PEOPLE.has(plain) && (plain !== "them" || kind === "callback");
+  if (kind === "followup" || plainAt(words, verb) === "try" || words.slice(verb + 1, verb + 4).some(isPerson))
     return true;
-  if (
-    kindAt(words, verb) === "followup" ||
-    plainAt(words, verb) === "try" ||
-    words
-      .slice(verb + 1, verb + 4)
-      .some((word) => OTHER_PEOPLE.has(word.plain) && (word.plain !== "them" || kindAt(words, verb) === "callback"))
-  )
-    return false;
-  return (
-    carry === "their subject" ||
-    carry === "their promise" ||
-    carry === "statement" ||
-    plainAt(words, subject) === "says"
-  );
+  return (carry === "nothing" || carry === "past") && plainAt(words, subjectAt) !== "says";
 }

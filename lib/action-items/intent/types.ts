@@ -1,3 +1,4 @@
+import { MARKERS } from "../lexicon/promises";
 import type { Word } from "../text/words";
 import type { ActionKind, ActionOwner } from "../types";
 
@@ -38,4 +39,15 @@ export interface Intent {
   implied?: boolean;
   /** So faintly hinted at that it gives way even when it has a time. */
   faint?: boolean;
+}
+
+/** A verb after a marker such as "will" or "need to". The numbers are indexes of words. */
+export interface Marked {
+  force: keyof typeof MARKERS;
+  marker: number;
+  afterMarker: number;
+  verb: number;
+  subjectAt: number;
+  /** Empty when there is none. */
+  subject: string;
 }

@@ -11,42 +11,19 @@ export const DOUBTFUL_WEEKDAYS = ["sun", "sat", "wed"];
 export const DOUBTFUL_MONTHS = ["jan", "mar", "jun"];
 
 /** The hour that is proposed for a vague part of a day. */
-export const PART_HOURS: Record<string, number> = {
-  "1st thing": 9,
-  morning: 9,
-  am: 9,
-  breakfast: 8,
-  "mid morning": 10,
-  "late morning": 11,
-  "before lunch": 11,
-  lunchtime: 12,
-  "lunch time": 12,
-  lunch: 12,
-  "after lunch": 14,
-  afternoon: 14,
-  pm: 14,
-  "mid afternoon": 15,
-  "late afternoon": 16,
-  "after school": 16,
-  eod: 17,
-  eob: 17,
-  cob: 17,
-  cop: 17,
-  "end of day": 17,
-  "end of the day": 17,
-  "end of play": 17,
-  "end of business": 17,
-  "close of play": 17,
-  "close of business": 17,
-  "last thing": 17,
-  "after work": 18,
-  teatime: 18,
-  evening: 18,
-  "after dinner": 19,
-  "after tea": 19,
-  tonight: 19,
-  night: 19,
-};
+export const PART_HOURS = meaningsOf({
+  8: "breakfast",
+  9: "1st_thing morning am",
+  10: "mid_morning",
+  11: "late_morning before_lunch",
+  12: "lunchtime lunch_time lunch",
+  14: "after_lunch afternoon pm",
+  15: "mid_afternoon",
+  16: "late_afternoon after_school",
+  17: "eod eob cob cop end_of_day end_of_the_day end_of_play end_of_business close_of_play close_of_business last_thing",
+  18: "after_work teatime evening",
+  19: "after_dinner after_tea tonight night",
+});
 
 export const ZONES = meaningsOf({
   "America/New_York": "et est edt eastern",
@@ -71,7 +48,7 @@ export const ZONES = meaningsOf({
   UTC: "utc zulu",
 });
 
-/** These name a zone only before "time". Two-word places are joined with an underscore. */
+/** These name a zone only before "time". */
 export const PLACES = meaningsOf({
   "America/New_York": "new_york ny nyc east_coast boston miami florida atlanta toronto",
   "America/Chicago": "chicago texas dallas houston",
@@ -100,13 +77,8 @@ export const PLACES = meaningsOf({
 /** Regions that write the month before the day. */
 export const MONTH_FIRST_REGIONS = wordSet("US CA PH PR GU VI AS MP UM FM MH");
 
-/** A quick test for where a time phrase may start or end. Numbers, days, months and parts of a day come on top. */
+/** Time words besides numbers, days, months and parts of a day. */
 export const OTHER_TIME_WORDS = wordSet(`
   today tomorrow yesterday noon midnight eow eom eoy eoq week weeks weekend month months year day days hour hours
   minutes min fortnight asap later soon oclock sharp
-`);
-
-export const TIME_LEADS = wordSet(`
-  in within at by on before after around until between from this next last end early mid late start beginning half
-  quarter a an the close w/c give couple coming
 `);

@@ -1,16 +1,20 @@
-import { wordSet } from "./word-list";
+import { anyOf, wordSet } from "./word-list";
+
+export const ARTICLES = wordSet("a an");
 
 export const DETERMINERS = wordSet(
-  "the a an my our his her their your its this that these those some any another each every both all",
+  "the my our his her their your its this that these those some any another each every both all",
+  ARTICLES,
 );
 
-export const OBJECT_PRONOUNS = wordSet("him her them it me us you everyone everything someone something");
-
-export const OTHER_PEOPLE = wordSet("him her them");
-
 export const WRITER = wordSet("i we");
+export const OTHER_PARTY = wordSet("he she they");
+export const SUBJECT_PRONOUNS = wordSet("", WRITER, OTHER_PARTY);
 
-export const SUBJECT_PRONOUNS = wordSet("i we he she they");
+export const WRITER_AS_OBJECT = wordSet("me us");
+export const OTHER_PEOPLE = wordSet("him her them");
+export const THEM = anyOf(OTHER_PEOPLE);
+export const OBJECT_PRONOUNS = wordSet("it you everyone everything someone something", WRITER_AS_OBJECT, OTHER_PEOPLE);
 
 export const PARTICLES = wordSet(
   "up out off over back in on down through round across away again along ahead together",
@@ -79,3 +83,12 @@ export const TIME_PADDING = wordSet(`
   best is if possible poss due deadline say says said he she they not oh um er sometime anytime any time prefers needed
   should be hopefully probably expected eta reckon reckons , - :
 `);
+
+/** They say nothing of what an action concerns. */
+export const SMALL_WORDS = wordSet("", DETERMINERS, OBJECT_PRONOUNS, PARTICLES, PREPOSITIONS, ADVERBS);
+
+export const NEVER_VERBS = wordSet(
+  "",
+  ...[SMALL_WORDS, CONNECTORS, DESCRIBERS, HABITS, HELPING_VERBS, NEGATIONS],
+  ...[SMALL_TALK, STATES, SUBJECT_PRONOUNS, SUBORDINATORS],
+);

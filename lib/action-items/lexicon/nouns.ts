@@ -2,15 +2,16 @@ import { wordSet } from "./word-list";
 
 /** Things that get sent or prepared, so "quote to Jo by Friday" needs no verb. */
 export const DELIVERABLES = wordSet(`
-  quote quotes quotation estimate invoice invoices proposal contract contracts agreement brochure catalogue catalog
-  sample samples receipt statement statements report reports copy copies letter certificate cert drawings plans deck
-  slides pricing price prices costings figures details info information paperwork forms form documents cv cvs resume resumes estimates proposals contracts
-  shortlist references menu proof proofs draft refund replacement referral prescription script refill rx spec specs
-  link photos pics tender bid submission application timesheet timesheets summary breakdown itinerary agenda minutes
-  memo notice plan schedule rota roster listing flyer newsletter artwork mockup presentation questionnaire waiver
-  disclosures addendum returns accounts payslips manifest cheque payment deposit numbers comments notes paperwork
-  comps valuation feedback offer reply response answer update terms sow nda po pack bundle brief mockups renewal
-  letters receipts certificates certs menus drafts refunds referrals scripts bids applications flyers agreements sheets
+  accounts addendum agenda agreement agreements answer application applications artwork bid bids breakdown brief
+  brochure bundle catalog catalogue cert certificate certificates certs cheque comments comps contract contracts copies
+  copy costings cv cvs deck deposit details disclosures documents draft drafts drawings estimate estimates feedback
+  figures flyer flyers form forms info information invoice invoices itinerary letter letters link listing manifest memo
+  menu menus minutes mockup mockups nda newsletter notes notice numbers offer pack paperwork payment payslips photos
+  pics plan plans po prescription presentation price prices pricing proof proofs proposal proposals questionnaire
+  quotation quote quotes receipt receipts references referral referrals refill refund refunds renewal replacement reply
+  report reports response resume resumes returns roster rota rx sample samples schedule script scripts sheets shortlist
+  slides sow spec specs statement statements submission summary tender terms timesheet timesheets update valuation
+  waiver
 `);
 
 /** With a time and nothing else, one of these is somewhere to be. */

@@ -116,8 +116,18 @@ export const VARIANTS = meaningsOf({
   july: "jul",
 });
 
+/** Outside an action, these are as likely to be a name, a unit or a word of their own. */
+export const DOUBTFUL_SHORTHAND = wordSet(`
+  n w cal eve aft hr cos til till n/a mos nd inv docs bc fu fup f-up flwup followup follow-up checkin check-in callback call-back
+`);
+
 /** Typed with this capital, these are people and not shorthand. */
 export const SHORT_NAMES = wordSet("Cal Eve Em Tomo");
+
+export const CONTRACTIONS = meaningsOf({ will: "'ll", would: "'d", are: "'re", have: "'ve", not: "n't" });
+
+/** After one of these, "'s" is "is". */
+export const CONTRACTED_SUBJECTS = wordSet("he she it that there who what");
 
 /** Also read when two letters are swapped or, in the longer ones, when one is missing. */
 export const OFTEN_MISTYPED = wordSet(`
@@ -148,6 +158,11 @@ export const SOFT_ABBREVIATIONS = wordSet(`
   a.m p.m st rd ave apt no inc ltd co corp dept etc appt pt inv acct esp mon tue tues wed thu thur thurs fri sat sun
   jan feb mar apr jun jul aug sep sept oct nov dec
 `);
+
+/** A full stop before one of these is part of an address or a file name. */
+export const WEB_ENDINGS = wordSet(
+  "com co org net io gov edu uk au nz ca ie app dev ai pdf doc docx xls xlsx csv jpg jpeg png zip",
+);
 
 /** Common words of languages that share English's alphabet, and are not English. */
 export const FOREIGN_WORDS = wordSet(`

@@ -1,56 +1,61 @@
-import { wordSet } from "./word-list";
+import { anyOf, wordSet } from "./word-list";
 
 /** Seldom anything but a verb, so a clause that opens with one is a command. */
 export const PLAIN_VERBS = wordSet(`
-  accept acknowledge activate add adjust advertise advise agree allocate alter amend analyse analyze announce apologise
-  apologize apply appoint approve arrange ask assemble assess assign attach attend authorise authorize bake begin bleed
-  borrow bring buy calculate calibrate cancel certify chase choose circulate clarify collate collect compare compile
-  configure confirm congratulate connect consult convert coordinate countersign create deactivate decide deduct delete
-  deliver descale determine diagnose dig disable disconnect discuss dismantle distribute donate double-check draw edit
-  enable enrol enroll enquire ensure enter escalate establish evaluate examine expedite explain extend fetch fill
-  finalise finalize find finish forward gather generate get give go grab hang identify implement include inform inquire
-  inspect instruct introduce investigate invite join keep laminate lend let locate lodge look make meet migrate
-  modify negotiate notarise notarize notify nudge obtain onboard organise organize pay persuade ping prep prepare
-  prescribe proofread propose provide publish pull put raise recheck reconcile reconnect redo reduce refer register
-  reimburse reinstate remind remove renew replace reschedule research resolve respond restore retrieve revise revisit
-  sanitise see seek select sell send serve settle share simplify sort speak submit suggest summarise summarize suspend
-  take talk teach tell terminate thank throw tidy translate troubleshoot try tweak uninstall unblock unload unlock
-  bind adapt administer affix anonymise append appraise assist audition automate brainstorm broaden cater clip collar
-  commence commission communicate compose conduct consolidate construct customise customize debug declare decline
-  decorate define demolish deploy deregister describe destroy develop devise deworm dilute discontinue dispose earmark
-  embroider emboss encrypt endorse engage engrave enlarge erect excavate execute expand fasten fertilise fertilize
-  formalise fulfil fulfill fumigate grout halve hem improve incorporate indicate initiate inject insert insulate integrate
-  isolate itemise itemize lengthen liaise loosen lubricate merge mention neuter nominate obtain omit overnight populate
-  postpone preorder pre-order prepay prioritise prioritize procure produce promote pursue qualify quantify reassure
-  rectify redact reinforce reject relay relocate remit render repot rescind resume retain revoke sanitize scrub sew
-  sharpen shorten spay specify sterilise sterilize substitute summon supervise sweep tailor tally terminate transcribe
-  transmit trace unpack unsubscribe vaccinate vacuum vacate widen winterize winterise withhold worm harvest jot
-  comp hop jump upload validate verify waive warn withdraw write e-file efile docusign defrost marinate dispense triage
+  accept acknowledge activate adapt add adjust administer advertise advise affix agree allocate alter amend analyse
+  analyze announce anonymise apologise apologize append apply appoint appraise approve arrange ask assemble assess
+  assign assist attach attend audition authorise authorize automate bake begin bind bleed borrow brainstorm bring
+  broaden buy calculate calibrate cancel cater certify chase choose circulate clarify clip collar collate collect
+  commence commission communicate comp compare compile compose conduct configure confirm congratulate connect
+  consolidate construct consult convert coordinate countersign create customise customize deactivate debug decide
+  declare decline decorate deduct define defrost delete deliver demolish deploy deregister descale describe destroy
+  determine develop devise deworm diagnose dig dilute disable disconnect discontinue discuss dismantle dispense dispose
+  distribute docusign donate double-check draw e-file earmark edit efile emboss embroider enable encrypt endorse engage
+  engrave enlarge enquire enrol enroll ensure enter erect escalate establish evaluate examine excavate execute expand
+  expedite explain extend fasten fertilise fertilize fetch fill finalise finalize find finish formalise forward fulfil
+  fulfill fumigate gather generate get give go grab grout halve hang harvest hem hop identify implement improve include
+  incorporate indicate inform initiate inject inquire insert inspect instruct insulate integrate introduce investigate
+  invite isolate itemise itemize join jot jump keep laminate lend lengthen let liaise locate lodge look loosen lubricate
+  make marinate meet mention merge migrate modify negotiate neuter nominate notarise notarize notify nudge obtain omit
+  onboard organise organize overnight pay persuade ping populate postpone pre-order preorder prep prepare prepay
+  prescribe prioritise prioritize procure produce promote proofread propose provide publish pull pursue put qualify
+  quantify raise reassure recheck reconcile reconnect rectify redact redo reduce refer register reimburse reinforce
+  reinstate reject relay relocate remind remit remove render renew replace repot reschedule rescind research resolve
+  respond restore resume retain retrieve revise revisit revoke sanitise sanitize scrub see seek select sell send serve
+  settle sew share sharpen shorten simplify sort spay speak specify sterilise sterilize submit substitute suggest
+  summarise summarize summon supervise suspend sweep tailor take talk tally teach tell terminate thank throw tidy trace
+  transcribe translate transmit triage troubleshoot try tweak unblock uninstall unload unlock unpack unsubscribe upload
+  vacate vaccinate vacuum validate verify waive warn widen winterise winterize withdraw withhold worm write
 `);
 
 /** Verbs that are nouns too: "quote Jo" is a command, and "quote accepted" is not. */
 export const TWO_WAY_VERBS = wordSet(`
-  alert archive assist block book brief build bump buzz call cc change charge check circle clean clear close complete
-  contact copy correct courier cut dial dispatch despatch do dm download draft drive drop email export facetime fax
-  figure file fit fix flag flush follow hand help hire hold import invoice issue knock label lay leave load lock log
-  loop mail measure mend message mock mop move mow nip open order pack paint patch pencil phone pick place plaster
-  polish pop post print process proof prune purchase push query quote reach read rebook record refill refund release
-  remake repair reply request reserve reset return review ring run scan schedule seal set ship shoot shortlist show shred
-  sign sms sketch source stop strip supply swap swing switch sync tag text tighten touch track transfer trim turn type
-  install debrief decant discharge dispute exchange expense format frame iron launch listen page patch pester poke prod recap
-  register relist rig scrap shift slot splice split square stick tee tweet unplug void weed
-  update upgrade visit void wash whatsapp wire wrap zap bell flick head come pass action dictate redline tow top
+  action alert archive bell block book brief build bump buzz call cc change charge check circle clean clear close come
+  complete contact copy correct courier cut debrief decant despatch dial dictate discharge dispatch dispute dm do
+  download draft drive drop email exchange expense export facetime fax figure file fit fix flag flick flush follow
+  format frame hand head help hire hold import install invoice iron issue knock label launch lay leave listen load lock
+  log loop mail measure mend message mock mop move mow nip open order pack page paint pass patch pencil pester phone
+  pick place plaster poke polish pop post print process prod proof prune purchase push query quote reach read rebook
+  recap record redline refill refund release relist remake repair reply request reserve reset return review rig ring run
+  scan schedule scrap seal set shift ship shoot shortlist show shred sign sketch slot sms source splice split square
+  stick stop strip supply swap swing switch sync tag tee text tighten top touch tow track transfer trim turn tweet type
+  unplug update upgrade visit void wash weed whatsapp wire wrap zap
 `);
 
 /** Mostly nouns or names. They need "the", "him" or the like after them, or a time. */
 export const RARE_VERBS = wordSet(`
-  answer appeal audit back balance bank bid bill board budget cash catch chat claim cook cost count cover credit debit
-  demo deposit design discount document drain estimate feed fund grade increase insure interview iron lead lift line
-  link list lower map mark match monitor mount note offer outline paste photograph pitch plan plant pour practise present
-  price program rank rate register rehearse rent report rig roll sand save score screen search secure service shop sit
-  size slack spray stage stamp start stock store study survey tell test tile time total train treat trial tune use value
-  view walk watch water weigh weld work zoom brush carry handle scope spec
+  answer appeal audit back balance bank bid bill board brush budget carry cash catch chat claim cook cost count cover
+  credit debit demo deposit design discount document drain estimate feed fund grade handle increase insure interview
+  lead lift line link list lower map mark match monitor mount note offer outline paste photograph pitch plan plant pour
+  practise present price program rank rate rehearse rent report roll sand save scope score screen search secure service
+  shop sit size slack spec spray stage stamp start stock store study survey test tile time total train treat trial tune
+  use value view walk watch water weigh weld work zoom
 `);
+
+export const CALL_OR_RING = wordSet("call ring");
+export const PHONING = wordSet("phone", CALL_OR_RING);
+export const CALL = anyOf(PHONING);
+export const PHONING_FORMS = wordSet("calling ringing phoning");
 
 /** After "will", these foretell a state and promise nothing. */
 export const STATE_VERBS = wordSet(`
@@ -60,12 +65,15 @@ export const STATE_VERBS = wordSet(`
 `);
 
 /** With a future time, "is ...ing" of one of these is an arrangement. */
-export const ARRANGING_FORMS = wordSet(`
-  calling ringing phoning coming dropping popping swinging stopping bringing paying signing delivering collecting
+export const ARRANGING_FORMS = wordSet(
+  `
+  coming dropping popping swinging stopping bringing paying signing delivering collecting
   picking getting confirming checking chasing following returning meeting seeing visiting submitting reviewing fitting
   installing inspecting shipping dispatching transferring wiring ordering booking quoting drafting preparing filing
   speaking talking putting doing sorting looking invoicing issuing letting arriving deciding presenting trying
-`);
+`,
+  PHONING_FORMS,
+);
 
 /** These are promises even with no time. */
 export const SENDING_FORMS = wordSet(`
@@ -73,7 +81,9 @@ export const SENDING_FORMS = wordSet(`
 `);
 
 /** After one of these, "by" means a visit and sets no deadline. */
-export const VISITING = /^(?:swing|stop|pop|drop|come|coming)/;
+export const VISITING = wordSet(`
+  swing swings swinging stop stops stopping stopped pop pops popping popped drop drops dropping dropped come comes coming
+`);
 
 /** What somebody can be asked to do for the writer. */
 export const SUPPLYING_VERBS = wordSet(`
@@ -88,8 +98,8 @@ export const PURPOSE_VERBS = wordSet(`
 
 /** These take a whole statement as their object, as in "check it was paid". */
 export const STATEMENT_TAKERS = wordSet(`
-  check confirm verify ensure sure know say see hope ask explain mention said says say promised promises confirmed
-  confirms agreed thinks think thought reckons reckon mentioned advised explained hopes expects insists swears
+  advised agreed ask check confirm confirmed confirms ensure expects explain explained hope hopes insists know mention
+  mentioned promised promises reckon reckons said say says see sure swears think thinks thought verify
 `);
 
 export const IRREGULAR_PAST = wordSet(`

@@ -1,15 +1,14 @@
-import { ABBREVIATIONS, SOFT_ABBREVIATIONS } from "../lexicon/spellings";
+import { WORD } from "../lexicon/cuts";
+import { ABBREVIATIONS, SOFT_ABBREVIATIONS, WEB_ENDINGS } from "../lexicon/spellings";
 import type { Clause } from "../types";
 import { isStatementVerb, verbClassOf } from "./word-classes";
 
 const STOP = /[\n•◦▪●‣·;…]|[.!?]+(?!\w{1,20}=)|(?:^| )\(?\d\)(?= )/g;
 const LIST_MARK = /^\s*(?:[-*>–—]+\s*|\(?\d{1,2}[.)]\s*(?=[a-z])|[a-e]\)\s+|\[ ?\]\s*)?/i;
-const WEB_ENDING = /^(?:com|co|org|net|io|gov|edu|uk|au|nz|ca|ie|app|dev|ai|pdf|docx?|xlsx?|csv|jpe?g|png|zip)\b/i;
 
 /** Tells "J. Okoro" from "plan B. Send it". */
 function isSurname(word: string | undefined): boolean {
-  if (!word || verbClassOf(word) || isStatementVerb(word)) return false;
-  return !/^(?:he|she|they|we|the|it|need|no|not|if|also)$/.test(word);
+  return word !== undefined && !verbClassOf(word) && !isStatementVerb(word) && !WORD.notSurnames.has(word);
 }
 
 function endsSentence(text: string, at: number): boolean {
@@ -18,7 +17,11 @@ function endsSentence(text: string, at: number): boolean {
   const word = before.toLowerCase();
   if (ABBREVIATIONS.has(word)) return false;
   if (/^\w/.test(after))
-    return /^\w*[a-z]{2}$/.test(word) && /^[a-z]{2,}(?![\w.]*@)/i.test(after) && !WEB_ENDING.test(after);
+    return (
+      /^\w*[a-z]{2}$/.test(word) &&
+      /^[a-z]{2,}(?![\w.]*@)/i.test(after) &&
+      !WEB_ENDINGS.has(after.toLowerCase().replace(/\W[^]*/, ""))
+    );
   if (/^[A-Z]$/.test(before)) return !isSurname(/^ ([A-Z][a-z]+)/.exec(after)?.[1]?.toLowerCase());
   return (
     !SOFT_ABBREVIATIONS.has(word) ||

@@ -1,5 +1,9 @@
 import { OTHER_TIME_WORDS, WEEKDAYS } from "../lexicon/calendar";
+import { WORD } from "../lexicon/cuts";
+import { SUBJECT_PRONOUNS } from "../lexicon/grammar";
 import {
+  CONTRACTED_SUBJECTS,
+  CONTRACTIONS,
   OFTEN_MISTYPED,
   SHORTHAND,
   SPOKEN_NUMBERS,
@@ -16,13 +20,6 @@ export interface Spelling {
   spellOut: boolean;
 }
 
-const CONTRACTIONS: Record<string, string> = {
-  "'ll": "will",
-  "'d": "would",
-  "'re": "are",
-  "'ve": "have",
-  "n't": "not",
-};
 const SHORTEST_WITH_DROPPED_LETTER = 7;
 
 export function ordinal(number: number): string {
@@ -65,13 +62,10 @@ export function spellingOf(typed: string): Spelling | undefined {
   if (known || !typed.includes("'")) return known;
   const [, stem, ending] = /^(.+?)('ll|'d|'re|'ve|n't|'s)$/.exec(typed) ?? [];
   if (!stem || !ending) return undefined;
-  if (ending === "'s") {
-    const isPronoun = /^(?:he|she|it|that|there|who|what)$/.test(stem);
-    return isPronoun ? { words: [stem, "is"], spellOut: false } : undefined;
-  }
+  if (ending === "'s") return CONTRACTED_SUBJECTS.has(stem) ? { words: [stem, "is"], spellOut: false } : undefined;
   // "DNA'd" and "cc'd" are past tenses.
-  if (ending === "'d" && !/^(?:i|we|he|she|they|you|it)$/.test(stem)) return { words: [`${stem}ed`], spellOut: false };
-  return { words: [stem, CONTRACTIONS[ending] ?? ""], spellOut: false };
+  const isPast = ending === "'d" && !SUBJECT_PRONOUNS.has(stem) && stem !== "you" && stem !== "it";
+  return { words: isPast ? [`${stem}ed`] : [stem, CONTRACTIONS.get(ending) ?? ""], spellOut: false };
 }
 
 /** Where to cut words that were typed as one, such as "tmrw3pm", "w/Jo", "Mon/Tue" and "mid-morning". */
@@ -80,10 +74,12 @@ export function gluedAt(typed: string): number {
   if (!head || /@.*\.|:\/\//.test(typed)) return 0;
   const separator = typed.charAt(head.length);
   const isTime =
-    OTHER_TIME_WORDS.has(head) || WEEKDAYS.includes(head) || /^(?:\d.*|mid|at|by|half|in(?=$))$/.test(head);
+    OTHER_TIME_WORDS.has(head) ||
+    WEEKDAYS.includes(head) ||
+    WORD.gluedToTime.has(head) ||
+    /^\d/.test(head) ||
+    (head === "in" && separator !== "-");
   const isVerb = separator !== "-" && (PLAIN_VERBS.has(head) || TWO_WAY_VERBS.has(head));
   const isShorthand = (head.length > 2 || head === "cb" || head === "w/") && knownSpelling(head) !== undefined;
-  return separator === ":" || isVerb || isShorthand || (isTime && !(head === "in" && separator === "-"))
-    ? head.length
-    : 0;
+  return separator === ":" || isVerb || isShorthand || isTime ? head.length : 0;
 }

@@ -1,14 +1,11 @@
 import { DOUBTFUL_WEEKDAYS, MONTHS, OTHER_TIME_WORDS, PART_HOURS, WEEKDAYS } from "../lexicon/calendar";
+import { CUT } from "../lexicon/cuts";
+import { CORRECTIONS, NEVER_VERBS } from "../lexicon/grammar";
 import { IRREGULAR_PAST, NOT_PAST, PLAIN_VERBS, RARE_VERBS, STATEMENT_VERBS, TWO_WAY_VERBS } from "../lexicon/verbs";
-import type { Word } from "./words";
+import { wordSet } from "../lexicon/word-list";
+import { PAUSE, plainAt, type Word } from "./words";
 
-const TIME_WORDS = new Set([
-  ...WEEKDAYS,
-  ...DOUBTFUL_WEEKDAYS,
-  ...MONTHS,
-  ...OTHER_TIME_WORDS,
-  ...Object.keys(PART_HOURS),
-]);
+const TIME_WORDS = wordSet("", WEEKDAYS, DOUBTFUL_WEEKDAYS, MONTHS, OTHER_TIME_WORDS, PART_HOURS.keys());
 
 /** How surely a word is a verb when it opens a clause. */
 export type VerbClass = "plain" | "two-way" | "rare";
@@ -37,14 +34,19 @@ export function looksLikeTime(plain: string): boolean {
   );
 }
 
-/** The word at an index, or "" past either end. */
-export function plainAt(words: Word[], index: number): string {
-  return words[index]?.plain ?? "";
+/** Whether a word can be a verb that no list knows, such as "regrout". */
+export function mayBeVerb(plain: string): boolean {
+  if (!/^[a-z][a-z-]{2,}$/.test(plain) || /(?:ing|ly|[^s]s|tion|ment|ness)$/.test(plain)) return false;
+  return !isStatementVerb(plain) && !looksLikeTime(plain) && !NEVER_VERBS.has(plain);
 }
 
-/** A run of words as one line with a space after each, for patterns to match. */
-export function lineOf(words: Word[], from = 0, to = words.length): string {
-  let line = "";
-  for (let at = Math.max(0, from); at < to && at < words.length; at++) line += `${plainAt(words, at)} `;
-  return line;
+export function isPause(words: Word[], at: number): boolean {
+  const plain = plainAt(words, at);
+  if (plain !== "-" && plain !== PAUSE && plain !== ":") return false;
+  const before = plainAt(words, at - 1);
+  const next = plainAt(words, at + 1);
+  // A range, "2 - 4", and a correction, "no, 4", stay whole.
+  if (plain === "-") return !(/^\d/.test(next) && /^[\d:.]+(?:[ap]m)?$/.test(before));
+  if (CORRECTIONS.has(before) && /^\d[\d:.]*$/.test(next)) return false;
+  return plain === PAUSE || !CUT.beforeColon.has(before);
 }

@@ -1,4 +1,6 @@
+import { WORD } from "../lexicon/cuts";
 import { SHORT_NAMES, SPOKEN_TENS } from "../lexicon/spellings";
+import { meaningsOf } from "../lexicon/word-list";
 import { gluedAt, ordinal, spellingOf } from "./spelling";
 
 export interface Word {
@@ -22,22 +24,30 @@ const TOKEN = new RegExp(
   `https?://\\S*[\\w/]|[wW]/(?= )|\\[[xX]\\]|[£$€#]?[${LETTERS}]+(?:(?:['/:.@&_-]|,(?=\\d{3}\\b))[${LETTERS}]+)*%?|[-=]*>|[,:&+@~|—→/-]|[\\u2600-\\u27bf]|[\\ud83c-\\ud83e][\\udc00-\\udfff]`,
   "g",
 );
-const SYMBOLS: Record<string, string> = {
-  ":": ":",
-  "-": "-",
-  "[x]": TICK,
-  "✓": TICK,
-  "✔": TICK,
-  "✅": TICK,
-  "☑": TICK,
-};
+const SYMBOLS = meaningsOf({ ":": ":", "-": "-", [TICK]: "[x] ✓ ✔ ✅ ☑" });
 const IS_WORD = new RegExp(`^[£$€#&+@~${LETTERS}]`);
+
+/** The word at an index, or "" past either end. */
+export const plainAt = (words: Word[], index: number) => words[index]?.plain ?? "";
+
+export const isNamed = (words: Word[], index: number) => words[index]?.named === true;
+
+/** A run of words as one line with a space after each, for phrases to match. */
+export function lineOf(words: Word[], from = 0, to = words.length): string {
+  let line = "";
+  for (let at = Math.max(0, from); at < to && at < words.length; at++) line += `${plainAt(words, at)} `;
+  return line;
+}
+
+export const countWords = (line = "") => line.split(" ").length - 1;
+
+export const hasAny = (words: Word[], list: ReadonlySet<string>) => words.some(({ plain }) => list.has(plain));
 
 /** "9am PT" is Pacific time and no patient, "ask HR" names no hour, and "call Eve" no evening. */
 function onlyLooksShort(typed: string, before: string): boolean {
   if (/^pt$/i.test(typed)) return /^(?:[\d:.]+(?:[ap]m?)?|[ap]m|noon)$/.test(before);
-  if (/^hr$/i.test(typed)) return !/^(?:\d.*|an?|half|the|next|per)$/.test(before);
-  return SHORT_NAMES.has(typed) && !/day$|^(?:this|tomorrow)$/.test(before);
+  if (/^hr$/i.test(typed)) return !/^\d/.test(before) && !WORD.beforeHour.has(before);
+  return SHORT_NAMES.has(typed) && !before.endsWith("day") && !WORD.beforeEvening.has(before);
 }
 
 function addWord(words: Word[], typed: string, start: number): void {
@@ -45,7 +55,7 @@ function addWord(words: Word[], typed: string, start: number): void {
   const end = start + typed.length;
   const named = lower !== typed && typed !== typed.toUpperCase();
   const spelling = spellingOf(lower);
-  if (spelling && !onlyLooksShort(typed, words[words.length - 1]?.plain ?? "")) {
+  if (spelling && !onlyLooksShort(typed, plainAt(words, words.length - 1))) {
     spelling.words.forEach((plain, at) => {
       words.push({ plain, shown: spelling.spellOut ? plain : at === 0 ? typed : "", start, end, named: false });
     });
@@ -61,7 +71,7 @@ function addWord(words: Word[], typed: string, start: number): void {
       words.push({ plain: "or", shown: "/", start: start + cut, end: start + cut + 1, named: false });
     return addWord(words, typed.slice(cut + separator.length), start + cut + separator.length);
   }
-  words.push({ plain: IS_WORD.test(lower) ? lower : (SYMBOLS[lower] ?? PAUSE), shown: typed, start, end, named });
+  words.push({ plain: IS_WORD.test(lower) ? lower : (SYMBOLS.get(lower) ?? PAUSE), shown: typed, start, end, named });
 }
 
 /** "Twenty five" and "twenty-first" become one number. */
@@ -74,13 +84,11 @@ function joinSpokenNumber(words: Word[], text: string): void {
   words.splice(-2, 2, { ...tens, plain, shown: text.slice(tens.start, unit.end), end: unit.end });
 }
 
-/** "Will" and "Chase" are people in "Will to send it" and "ask Will". */
 function isFirstName(words: Word[], at: number): boolean {
-  if (!/^(?:will|chase)$/.test(words[at]?.plain ?? "")) return false;
+  const plain = plainAt(words, at);
+  if (!WORD.namesLikeVerbs.has(plain)) return false;
   return (
-    /^(?:to|will|is|was|has|said|says|from|needs|wants|called|rang)$/.test(words[at + 1]?.plain ?? "") ||
-    (/^(?:to|with|for|from|ask|call|ring|tell|email|text)$/.test(words[at - 1]?.plain ?? "") &&
-      words[at]?.plain === "will")
+    WORD.afterName.has(plainAt(words, at + 1)) || (plain === "will" && WORD.beforeName.has(plainAt(words, at - 1)))
   );
 }
 
@@ -90,7 +98,7 @@ export function readWords(text: string): Word[] {
   TOKEN.lastIndex = 0;
   for (let token = TOKEN.exec(text); token; token = TOKEN.exec(text)) {
     addWord(words, token[0], token.index);
-    if ((words[words.length - 1]?.plain ?? "") < ":") joinSpokenNumber(words, text);
+    if (plainAt(words, words.length - 1) < ":") joinSpokenNumber(words, text);
   }
   return words.map((word, at) => (word.named && isFirstName(words, at) ? { ...word, plain: "someone" } : word));
 }

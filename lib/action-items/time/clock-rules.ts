@@ -1,16 +1,15 @@
 import { PLACES, ZONES } from "../lexicon/calendar";
 import { CORRECTIONS } from "../lexicon/grammar";
-import { looksLikeTime, plainAt } from "../text/word-classes";
-import { countOf } from "./day-rules";
+import { TIME } from "../lexicon/time-cues";
+import { looksLikeTime } from "../text/word-classes";
+import { hasAny, lineOf, plainAt } from "../text/words";
+import { COUNT, countOf } from "./day-rules";
 import { concernsPrice, standsAlone } from "./guards";
-import type { Surroundings, TimeRule, When } from "./types";
+import type { Groups, Surroundings, TimeRule, When } from "./types";
 
 const HOUR = "[01]?\\d|2[0-3]";
 const MINUTES = "[0-5]\\d";
 const HALF_DAY = "[ap]m";
-const CLOCK_LEAD = /^(?:at|by|before|after|around|about|until|than|between|from|for|approx)$/;
-const SURE_LEAD = /^(?:at|by|before|after|around|until|than)$/;
-const CALL_WORD = /^(?:back|again|call|ring|him|her|them|up)$/;
 
 function clockAt(hourText: string, minute: number, halfDay?: string): When | null {
   const hour = Number(hourText);
@@ -19,49 +18,45 @@ function clockAt(hourText: string, minute: number, halfDay?: string): When | nul
 }
 
 function isCorrection({ words, from, clockSeen }: Surroundings): boolean {
-  return clockSeen && words.slice(Math.max(0, from - 2), from).some((word) => CORRECTIONS.has(word.plain));
+  return clockSeen && hasAny(words.slice(Math.max(0, from - 2), from), CORRECTIONS);
 }
 
 /** A number with no am, pm or colon needs something around it to be a time. */
 function isBareTime(around: Surroundings, isShapedLikeTime: boolean): boolean {
   if (!standsAlone(around) || concernsPrice(around)) return false;
-  const beforeDay = /day$|^(?:tomorrow|tonight|this|sharp|sat|sun|wed)$/.test(around.after);
-  if (around.followsTime || SURE_LEAD.test(around.before) || isCorrection(around)) return true;
-  if (isShapedLikeTime) return beforeDay || CALL_WORD.test(around.before);
+  const beforeDay = around.after.endsWith("day") || TIME.dayAfterClock.has(around.after);
+  if (around.followsTime || TIME.sureClockLeads.has(around.before) || isCorrection(around)) return true;
+  if (isShapedLikeTime) return beforeDay || TIME.callWords.has(around.before);
   return (
-    (CALL_WORD.test(around.before) && (beforeDay || around.before === "back")) ||
-    (around.before === "about" && CALL_WORD.test(plainAt(around.words, around.from - 2)))
+    (TIME.callWords.has(around.before) && (beforeDay || around.before === "back")) ||
+    (around.before === "about" && TIME.callWords.has(plainAt(around.words, around.from - 2)))
   );
 }
 
 /** A range is due at its start, which takes its half of the day from the end: "2-4pm", "11-1pm". */
-function range([hour = "", minute, halfDay, endHour, endHalfDay]: (string | undefined)[], around: Surroundings) {
-  if (
-    !halfDay &&
-    !endHalfDay &&
-    !(standsAlone(around) && (around.followsTime || /^(?:between|back|at)$/.test(around.before)))
-  )
-    return null;
+function range([hour = "", minute, halfDay, endHour, endHalfDay]: Groups, around: Surroundings) {
+  const isLed = around.followsTime || TIME.rangeLeads.has(around.before);
+  if (!halfDay && !endHalfDay && !(isLed && standsAlone(around))) return null;
   const crossesNoon = Number(hour) % 12 > Number(endHour) % 12;
   return clockAt(hour, Number(minute ?? 0), halfDay ?? (crossesNoon ? undefined : endHalfDay));
 }
 
-function minutesToOrPast([amount = "", direction, hour = "", halfDay]: (string | undefined)[], around: Surroundings) {
+function minutesToOrPast([amount = "", direction, hour = "", halfDay]: Groups, around: Surroundings) {
   const minutes = amount === "half" ? 30 : amount.endsWith("quarter") ? 15 : Number(amount);
   if (!direction && amount !== "half") return null;
-  if (/^\d/.test(amount) && direction !== "past" && !SURE_LEAD.test(around.before)) return null;
+  if (/^\d/.test(amount) && direction !== "past" && !TIME.sureClockLeads.has(around.before)) return null;
   if (!halfDay && !standsAlone(around)) return null;
   const when = clockAt(hour, 0, halfDay);
   return when?.clock ? { clock: { ...when.clock, minute: direction === "to" ? -minutes : minutes } } : null;
 }
 
-function zoneAfterTime([name = "", saysTime]: (string | undefined)[], { clockSeen, followsTime }: Surroundings) {
+function zoneAfterTime([name = "", saysTime]: Groups, { clockSeen, followsTime }: Surroundings) {
   if (!clockSeen || !followsTime) return null;
-  const zone = ZONES.get(name) ?? (saysTime ? PLACES.get(name.replace(" ", "_")) : undefined);
+  const zone = ZONES.get(name) ?? (saysTime ? PLACES.get(name) : undefined);
   if (zone) return { zone };
   if (!saysTime || name.includes(" ")) return null;
-  if (/^(?:my|our|local)$/.test(name)) return {};
-  return /^(?:this|that|next|on|in|any|the|no|about|good|best|for|if|with)$/.test(name) ? null : { zone: null };
+  if (TIME.ownZone.has(name)) return {};
+  return TIME.notZones.has(name) ? null : { zone: null };
 }
 
 export const CLOCK_RULES: TimeRule[] = [
@@ -72,9 +67,9 @@ export const CLOCK_RULES: TimeRule[] = [
   { pattern: "(?:in|within) (?:a )?quarter of an hour", read: () => ({ minutesAhead: 15 }) },
   { pattern: "within the (?:next )?hour", read: () => ({ minutesAhead: 60 }) },
   {
-    pattern: `(in |within |after |give (?:it|him|her|them) )?(?:about |around |another |like |the next )?(\\d{1,3}(?:\\.\\d)?|an?|(?:a )?couple(?: of)?|(?:a )?few)(?:(?:-| - | or | to )\\d+)?( and a half)? ?(hours?|hrs?|h|minutes?|mins?|m)( and a half| ?(?:and )?\\d\\d(?: ?m(?:in(?:ute)?s?)?)?)?( time| from now| or so)?`,
+    pattern: `(in |within |after |give (?:it|him|her|them) )?(?:about |around |another |like |the next )?(${COUNT})(?:(?:-| - | or | to )\\d+)?( and a half)? ?(hours?|hrs?|h|minutes?|mins?|m)( and a half| ?(?:and )?\\d\\d(?: ?m(?:in(?:ute)?s?)?)?)?( time| from now| or so)?`,
     read: ([lead, count, half, unit = "", rest, tail], around) => {
-      if (!lead && !tail?.includes("now") && !(CALL_WORD.test(around.before) && standsAlone(around))) return null;
+      if (!lead && !tail?.includes("now") && !(TIME.callWords.has(around.before) && standsAlone(around))) return null;
       const extra = half || rest?.includes("half") ? 30 : Number(/\d+/.exec(rest ?? "")?.[0] ?? 0);
       return { minutesAhead: Math.round(countOf(count) * (unit.startsWith("h") ? 60 : 1) + extra) };
     },
@@ -122,10 +117,8 @@ export const CLOCK_RULES: TimeRule[] = [
   {
     pattern: `(${HOUR})`,
     read: ([hour = ""], around) => {
-      const saysPart = /^in the (?:morning|afternoon|evening)/.test(
-        [0, 1, 2].map((step) => plainAt(around.words, around.to + step)).join(" "),
-      );
-      return hour !== "0" && ((saysPart && CLOCK_LEAD.test(around.before)) || isBareTime(around, false))
+      const saysPart = TIME.partAfterClock.test(lineOf(around.words, around.to, around.to + 3));
+      return hour !== "0" && ((saysPart && TIME.clockLeads.has(around.before)) || isBareTime(around, false))
         ? clockAt(hour, 0)
         : null;
     },

@@ -1,6 +1,8 @@
 import { DOUBTFUL_MONTHS, DOUBTFUL_WEEKDAYS, MONTHS, PART_HOURS, WEEKDAYS } from "../lexicon/calendar";
 import { DETERMINERS, PREPOSITIONS } from "../lexicon/grammar";
-import { looksLikeTime, plainAt } from "../text/word-classes";
+import { TIME } from "../lexicon/time-cues";
+import { looksLikeTime } from "../text/word-classes";
+import { isNamed, plainAt } from "../text/words";
 import {
   addWorkingDays,
   FRIDAY,
@@ -14,17 +16,16 @@ import {
   WEDNESDAY,
   writtenDate,
 } from "./calendar";
-import { followsTimePreposition, standsAlone } from "./guards";
-import type { Surroundings, TimeRule, When } from "./types";
+import { endsDate, isLedLikeDate, standsAlone } from "./guards";
+import type { Groups, Surroundings, TimeRule, When } from "./types";
 
 const WEEKDAY = [...WEEKDAYS, ...DOUBTFUL_WEEKDAYS].join("|");
 const MONTH = [...MONTHS, ...DOUBTFUL_MONTHS].join("|");
-const PART = Object.keys(PART_HOURS)
-  .sort((a, b) => b.length - a.length)
-  .join("|");
-const DATE = "[0-3]?\\d(?:st|nd|rd|th)?";
+const PART = [...PART_HOURS.keys()].sort((a, b) => b.length - a.length).join("|");
+const ORDINAL = "[0-3]?\\d(?:st|nd|rd|th)";
+const DATE = `${ORDINAL}?`;
 const YEAR = "(?: (?:, )?(20[2-9]\\d))?";
-const COUNT = "\\d{1,3}(?:\\.5)?|an?|(?:a )?couple(?: of)?|(?:a )?few";
+export const COUNT = "\\d{1,3}(?:\\.\\d)?|an?|(?:a )?couple(?: of)?|(?:a )?few";
 const EDGE = "end|start|beginning|early|mid|middle|late|later";
 
 const indexIn = (names: string[], word = "") => names.findIndex((name) => name.startsWith(word));
@@ -50,37 +51,44 @@ function atEdge(edge: string | undefined, start: number, middle: number, end: nu
 }
 
 function namedDate(date: string, month: string, year: string | undefined, around: Surroundings): When | null {
-  const isOrdinary = /^(?:may|march|april|june|august|jan|mar|jun)$/.test(month) && /^\d+$/.test(date);
   // "Send May 3 samples" gives May three samples.
-  if (
-    isOrdinary &&
-    !followsTimePreposition(around) &&
-    !around.followsTime &&
-    !standsAlone(around) &&
-    !looksLikeTime(around.after)
-  )
-    return null;
+  if (TIME.monthsLikeNames.has(month) && /^\d+$/.test(date) && !isLedLikeDate(around) && !endsDate(around)) return null;
   return onDate([parseInt(date, 10), month, year].join(" ").trim());
 }
 
 function numericDate(text: string, around: Surroundings): When | null {
-  if (/^(?:of|x|size)$/.test(around.before) || text === "24/7") return null;
-  const isIntroduced = followsTimePreposition(around) || around.followsTime;
+  if (TIME.beforeSize.has(around.before) || text === "24/7") return null;
+  const isLed = isLedLikeDate(around);
   const isFraction = /^(?:1\/[2348]|3\/[48]|[57]\/8|\d+\/16)$/.test(text);
-  const isMeasure = /^(?:inch|in|mm|pipe|hour|day|tank|ply)$/.test(around.after);
-  if (isFraction && (isMeasure || !(isIntroduced || /^(?:back|up|call|him|her|them)$/.test(around.before))))
+  if (isFraction && (TIME.afterFraction.has(around.after) || !(isLed || TIME.callWords.has(around.before))))
     return null;
-  return isIntroduced || standsAlone(around) || looksLikeTime(around.after) ? onDate(text) : null;
+  return isLed || endsDate(around) ? onDate(text) : null;
 }
 
-function weekday([lead, name = "", week]: (string | undefined)[], around: Surroundings): When | null {
+function dayOfMonth([lead, text = "", month]: Groups, around: Surroundings): When | null {
+  const isLed = lead !== undefined || isLedLikeDate(around) || TIME.dateLeads.has(around.before);
+  if (!isLed || around.after === "thing" || !endsDate(around)) return null;
+  // "Call Jo tomorrow first" puts things in order.
+  if (!lead && text === "1st" && !/^\d/.test(around.words[around.from]?.shown ?? "")) return null;
+  const date = parseInt(text, 10);
+  return {
+    day: (today) => (month?.includes("next") ? inMonthAhead(today, 1, date) : nextDateOfMonth(today, date)),
+    dated: true,
+  };
+}
+
+function offset([lead, count, unit = "", tail]: Groups, around: Surroundings): When | null {
+  const { words, before } = around;
+  const isLed =
+    TIME.offsetLeads.has(before) ||
+    (TIME.offsetVerbs.has(plainAt(words, 0)) && !PREPOSITIONS.has(before) && !DETERMINERS.has(before));
+  return lead || tail || (isLed && standsAlone(around)) ? offsetBy(countOf(count), unit) : null;
+}
+
+function weekday([lead, name = "", week]: Groups, around: Surroundings): When | null {
   if (DOUBTFUL_WEEKDAYS.includes(name) && !lead) {
-    const isName = around.words[around.to]?.named === true && !looksLikeTime(around.after);
-    if (
-      isName ||
-      DETERMINERS.has(around.before) ||
-      !(standsAlone(around) || looksLikeTime(around.after) || followsTimePreposition(around))
-    )
+    const isName = isNamed(around.words, around.to) && !looksLikeTime(around.after);
+    if (isName || DETERMINERS.has(around.before) || !(endsDate(around) || TIME.dayLeads.has(around.before)))
       return null;
   }
   const index = indexIn(WEEKDAYS, name);
@@ -89,23 +97,13 @@ function weekday([lead, name = "", week]: (string | undefined)[], around: Surrou
   return { day: (today) => onOrAfter(lead === "this" ? today : today + 1, index), weekday: index };
 }
 
-function partOfDay([lead, part = ""]: (string | undefined)[], around: Surroundings): When | null {
-  const isOrdinaryWord = /^(?:am|pm|lunch|breakfast|night|cop|cob)$/.test(part);
-  const isIntroduced =
-    lead !== undefined || around.followsTime || /^(?:by|at|before|around|until)$/.test(around.before);
-  if (
-    isOrdinaryWord &&
-    !isIntroduced &&
-    !(/^[ap]m$/.test(part) && /^(?:back|up|again|him|her|them)$/.test(around.before))
-  )
-    return null;
-  if (
-    !isIntroduced &&
-    /^(?:morning|afternoon|evening)$/.test(part) &&
-    (!standsAlone(around) || around.before === "good")
-  )
-    return null;
-  const when = { partHour: PART_HOURS[part] };
+function partOfDay([lead, part = ""]: Groups, around: Surroundings): When | null {
+  const { before } = around;
+  if (lead === undefined && !around.followsTime && !TIME.partLeads.has(before)) {
+    if (TIME.partsLikeWords.has(part) && !(part.endsWith("m") && TIME.callWords.has(before))) return null;
+    if (TIME.partsLikeDescribers.has(part) && (before === "good" || !standsAlone(around))) return null;
+  }
+  const when = { partHour: Number(PART_HOURS.get(part)) };
   return lead === "this" || part === "tonight" ? { ...when, ...inDays(0) } : when;
 }
 
@@ -176,15 +174,7 @@ export const DAY_RULES: TimeRule[] = [
   { pattern: "next (month|year)", read: ([unit = ""]) => offsetBy(1, unit) },
   {
     pattern: `(in |within |after |give it )?(?:about |around |another |the next )?(${COUNT})(?:(?:-| - | or | to )\\d+)? ?((?:working|business) days?|days?|d|weeks?|wks?|w|fortnight|months?|mo|mths?|years?)(?:'s)?( time| from now)?`,
-    read: ([lead, count, unit = "", tail], around) => {
-      const isBareOffset =
-        standsAlone(around) &&
-        (/^(?:up|back|again|chase|call|recheck|review|recall|him|her|them)$/.test(around.before) ||
-          (/^(?:follow|chase|call|ring)$/.test(plainAt(around.words, 0)) &&
-            !PREPOSITIONS.has(around.before) &&
-            !DETERMINERS.has(around.before)));
-      return lead || tail || isBareOffset ? offsetBy(countOf(count), unit) : null;
-    },
+    read: offset,
   },
   {
     pattern: `(?:the )?(${DATE})(?: of |[ -])?(${MONTH}|feb|apr|jul|aug|sept?|oct|nov|dec)${YEAR}`,
@@ -205,26 +195,8 @@ export const DAY_RULES: TimeRule[] = [
   { pattern: "(\\d\\d?([/.-])\\d\\d?\\2(?:20)?\\d\\d)", read: ([text = ""]) => onDate(text.replace(/[.-]/g, "/")) },
   { pattern: "(\\d\\d?/\\d\\d?)", read: ([text = ""], around) => numericDate(text, around) },
   {
-    pattern: `(?:(the |w/c )?(${DATE}))( of (?:the |this )?month| (?:of )?next month)?`,
-    read: ([lead, text = "", month], around) => {
-      const date = parseInt(text, 10);
-      const followsAction = /^(?:in|back|up|again|him|her|them|call|ring|chase)$/.test(around.before);
-      const isIntroduced = lead !== undefined || around.followsTime || followsTimePreposition(around) || followsAction;
-      if (
-        /^\d+$/.test(text) ||
-        !isIntroduced ||
-        around.after === "thing" ||
-        !(standsAlone(around) || looksLikeTime(around.after))
-      )
-        return null;
-      // "Call Jo tomorrow first" puts things in order.
-      if (!lead && !/^\d/.test(around.words[around.from]?.shown ?? "") && plainAt(around.words, around.from) === "1st")
-        return null;
-      return {
-        day: (today) => (month?.includes("next") ? inMonthAhead(today, 1, date) : nextDateOfMonth(today, date)),
-        dated: true,
-      };
-    },
+    pattern: `(the |w/c )?(${ORDINAL})( of (?:the |this )?month| (?:of )?next month)?`,
+    read: dayOfMonth,
   },
   {
     pattern: `(?:(this|in the|early|later this) )?(${PART})`,

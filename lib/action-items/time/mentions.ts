@@ -1,6 +1,6 @@
-import { PART_HOURS, TIME_LEADS } from "../lexicon/calendar";
-import { lineOf, looksLikeTime, plainAt } from "../text/word-classes";
-import type { Word } from "../text/words";
+import { TIME } from "../lexicon/time-cues";
+import { looksLikeTime } from "../text/word-classes";
+import { countWords, lineOf, plainAt, type Word } from "../text/words";
 import { CLOCK_RULES, ZONE_RULES } from "./clock-rules";
 import { DAY_RULES } from "./day-rules";
 import type { Mention, TimeRule } from "./types";
@@ -15,21 +15,14 @@ const compile = (rules: TimeRule[]): CompiledRule[] =>
 
 let compiled: { time: CompiledRule[]; zone: CompiledRule[] } | undefined;
 
-function mayOpenTime(plain: string): boolean {
-  return (
-    looksLikeTime(plain) ||
-    TIME_LEADS.has(plain) ||
-    /^(?:\d|right$|straight$|as$|middle$|jan$|mar$|jun$|few$|month-)/.test(plain) ||
-    plain in PART_HOURS
-  );
-}
+const mayOpenTime = (plain: string) => looksLikeTime(plain) || TIME.firstWords.has(plain) || /^\d/.test(plain);
 
 function mentionAt(words: Word[], from: number, rules: CompiledRule[], earlier: Mention[]): Mention | null {
   const line = lineOf(words, from, from + LONGEST_PHRASE);
   for (const { expression, read } of rules) {
     const match = expression.exec(line);
     if (!match) continue;
-    const to = from + match[0].split(" ").length - 1;
+    const to = from + countWords(match[0]);
     const lastEnd = earlier[earlier.length - 1]?.to;
     const before = plainAt(words, from - 1);
     const when = read(match.slice(1), {
@@ -38,7 +31,7 @@ function mentionAt(words: Word[], from: number, rules: CompiledRule[], earlier: 
       to,
       before,
       after: plainAt(words, to),
-      followsTime: lastEnd === from || (lastEnd === from - 1 && /^(?:[,-]|about|say|approx)$/.test(before)),
+      followsTime: lastEnd === from || (lastEnd === from - 1 && TIME.gaps.has(before)),
       clockSeen: earlier.some((mention) => mention.when.clock),
     });
     if (when) return { when, from, to };

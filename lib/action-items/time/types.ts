@@ -45,8 +45,10 @@ export interface Surroundings {
   clockSeen: boolean;
 }
 
+export type Groups = (string | undefined)[];
+
 export interface TimeRule {
   /** Matched against plain words, from the start of one to the end of another. */
   pattern: string;
-  read: (groups: (string | undefined)[], around: Surroundings) => When | null;
+  read: (groups: Groups, around: Surroundings) => When | null;
 }

@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 
 import { forgetCachedClauses } from "@/lib/action-items/cache";
-import { splitClauses } from "@/lib/action-items/clauses";
+import { splitClauses } from "@/lib/action-items/engine";
 
 import { itemsOf } from "./read";
 import { linesOf, NOTE_SETS } from "./score";

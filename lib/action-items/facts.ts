@@ -1,15 +1,12 @@
-import { readClauses, type ReadClause } from "@/lib/action-items/clauses";
-import { foldCharacters } from "@/lib/action-items/text/fold";
-import { splitSentences } from "@/lib/action-items/text/sentences";
-import type { ActionItem } from "@/lib/action-items/types";
-
-import { isForeign, speltOut } from "./wording";
+import { readClauses } from "./clauses";
+import type { ReadClause } from "./joining";
+import { WORDING } from "./lexicon/links";
+import { foldCharacters } from "./text/fold";
+import { splitSentences } from "./text/sentences";
+import type { ActionItem } from "./types";
+import { isForeign, plainTextOf, speltOut } from "./wording";
 
 const LONGEST_LINE = 220;
-const LEADING_JOINT = /^(?:(?:and|but|so|then|also|plus|anyway|ok|okay|um|uh|er|right|yeah|oh|basically)\b[\s,]+)+/i;
-/** It leans on the action beside it, and says nothing alone. */
-const DEPENDENT =
-  /^(?:if|once|when|unless|because|bc|cos|as|which|or|otherwise|to|re|about|before|after|until|with|for|not (?:before|after|until))\b/i;
 
 function asLine(words: string): string {
   const letters = [...words.replace(/^[\s,.:*–-]+|[\s,.:–-]+$/g, "").replace(/\s+/g, " ")];
@@ -40,10 +37,10 @@ export function factsOf(note: string, items: ActionItem[]): string[] {
     const typed = note.slice(start, end) + (/[?。！？]/.exec(note.charAt(end))?.[0] ?? "");
     const own = clauses.filter((clause) => clause.start >= start && clause.start < end);
     if (!own.some((clause) => starts.has(clause.start)))
-      return isWholeForeign || isForeign(text) ? typed : speltOut(typed.replace(LEADING_JOINT, ""));
+      return isWholeForeign || isForeign(text) ? typed : speltOut(typed.replace(WORDING.leadingJoints, ""));
     return runsBetween(own, (clause) => starts.has(clause.start))
-      .map((run) => speltOut(note.slice(run[0]?.start, run.at(-1)?.end).replace(LEADING_JOINT, "")))
-      .filter((fact) => fact.includes(" ") && !DEPENDENT.test(fact));
+      .map((run) => speltOut(note.slice(run[0]?.start, run.at(-1)?.end).replace(WORDING.leadingJoints, "")))
+      .filter((fact) => fact.includes(" ") && !WORDING.dependent.test(plainTextOf(fact)));
   });
   return [...new Set(facts.map(asLine))].filter((line) => /[\p{L}\p{N}]{2}/u.test(line));
 }

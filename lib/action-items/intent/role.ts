@@ -1,0 +1,39 @@
+import { CORRECTIONS, NEGATIONS, OTHER_PARTY, SUBJECT_PRONOUNS, TIME_PADDING, WRITER } from "../lexicon/grammar";
+import { LINK } from "../lexicon/links";
+import { STATEMENT_VERBS } from "../lexicon/verbs";
+import { isPastForm, isStatementVerb } from "../text/word-classes";
+import { hasAny, lineOf, plainAt, type Word } from "../text/words";
+import type { Carry, Intent, Phrase } from "./types";
+
+/** What a clause with no action does for its neighbours. */
+export type Role = "time" | "correction" | "condition" | "withdrawal" | "fragment" | "statement";
+
+/** What a clause lends to a piece joined on by "and", and to one that follows a pause. */
+export type Lending = Record<"and" | "pause", Carry>;
+
+export function roleOf({ words, lead, timed }: Phrase): Role {
+  if (!timed && LINK.withdrawal.test(lineOf(words))) return "withdrawal";
+  const isPadding = ({ plain }: Word) => TIME_PADDING.has(plain) || CORRECTIONS.has(plain);
+  if (hasAny(words, CORRECTIONS) && words.every((word) => isPadding(word) || /^[\d:.]+$/.test(word.plain)))
+    return "correction";
+  const line = lineOf(words, lead, lead + 6);
+  if (timed && (words.every(isPadding) || LINK.waiting.test(line))) return "time";
+  if (LINK.conditions.test(line)) return "condition";
+  return words.some(({ plain }) => isStatementVerb(plain) || SUBJECT_PRONOUNS.has(plain) || NEGATIONS.has(plain))
+    ? "statement"
+    : "fragment";
+}
+
+export function lendingOf({ words, lead }: Phrase, intent: Intent | null): Lending {
+  if (intent?.owner === "them" && !intent.implied) return { and: "their promise", pause: "their subject" };
+  if (intent) return { and: "nothing", pause: "nothing" };
+  const line = lineOf(words, lead, lead + 8);
+  const first = plainAt(words, lead);
+  const second = plainAt(words, lead + 1);
+  if (LINK.advice.test(line)) return { and: "statement", pause: "nothing" };
+  if (isPastForm(WRITER.has(first) ? second : first)) return { and: "past", pause: "past" };
+  const pause = !WRITER.has(first) && LINK.thinking.test(line) ? "their subject" : "nothing";
+  if ((LINK.governsVerbs.test(line) && !LINK.governsNone.test(line)) || LINK.habit.test(line))
+    return { and: "statement", pause };
+  return { and: OTHER_PARTY.has(first) || STATEMENT_VERBS.has(second) ? "their subject" : "nothing", pause };
+}

@@ -1,0 +1,108 @@
+import type { Action } from "./intent/action";
+import type { Carry } from "./intent/types";
+import { readClause, type Reading } from "./reading";
+import type { Piece } from "./text/pieces";
+
+export interface ReadClause extends Piece, Reading {
+  carry: Carry;
+  /** How many times it has been read again with a piece added. */
+  rereads: number;
+}
+
+/** Pieces are joined only this far, which bounds how often any word is read again. */
+const LONGEST_JOINED = 240;
+const MOST_REREADS = 4;
+
+/** The offset of its due is from the start of the note. */
+export function readPiece(text: string, { start, end, joint }: Piece, carry: Carry): ReadClause {
+  const { action, role, lends, due, isListEnd } = readClause(text.slice(start, end), carry);
+  const placed = due && { when: due.when, offset: due.offset + start };
+  return { start, end, joint, carry, rereads: 0, action, role, lends, isListEnd, due: placed };
+}
+
+/** Whether `next` only finishes the open action: its time, a correction, or the rest of a list. */
+function continues({ action, due }: ReadClause, next: ReadClause, isAdjacent: boolean): boolean {
+  const inSentence = next.joint !== "stop";
+  if (next.role === "correction") return due !== null;
+  if (next.role === "time") return !due || (isAdjacent && inSentence) || !(due.when.clock || next.due?.when.day);
+  if (!inSentence || !action) return false;
+  const mayBeListed = !due && next.role === "fragment";
+  if (!next.action) return mayBeListed && next.joint !== "none" && next.due !== null && next.isListEnd;
+  if (next.action.implied)
+    return mayBeListed && action.kind === "todo" && (!isAdjacent || next.action.topic.includes("and"));
+  const isSameHand = next.joint === "and" && isAdjacent && next.action.owner === action.owner;
+  if (action.kind === "callback")
+    return !next.due && (next.action.isPurpose || (isSameHand && next.action.mayBePurpose));
+  return isSameHand && !(due && next.due) && next.action.isSequel && next.action.kind === action.kind;
+}
+
+/** Whether two actions are one, said twice: "wants a quote, send it Friday". */
+function repeats(first: ReadClause, second: ReadClause): boolean {
+  const [a, b] = [first.action, second.action];
+  if (!a || !b) return false;
+  const namesNothing = b.topic.length === 0;
+  if (a.implied && a.owner === "them" && b.kind === "followup" && namesNothing) return true;
+  if (a.owner !== b.owner || (first.due && second.due && !a.implied)) return false;
+  if (b.standsIn || a.kind !== b.kind) return b.standsIn;
+  if (a.implied) return namesNothing || b.topic.some((word) => a.topic.includes(word));
+  return a.kind !== "todo" && namesNothing && (a.owner === "me" || second.joint !== "stop");
+}
+
+/** Whether the clause before leads into this action: a time, a condition, or the same action in other words. */
+function leadsInto(previous: ReadClause, next: ReadClause): boolean {
+  if (previous.action) return repeats(previous, next);
+  if (next.action?.looksBack && !next.due && previous.due) return true;
+  return (previous.role === "time" || previous.role === "condition") && next.joint !== "stop";
+}
+
+/** The action and the time of two clauses that are one. The fuller action gives the title. */
+function merge(previous: ReadClause, next: ReadClause, action: Action): Pick<Reading, "action" | "due"> {
+  const earlier = previous.action;
+  const isFuller =
+    earlier?.owner === action.owner && action.topic.length === 0 && (!earlier.implied || action.owner === "them");
+  const lead = previous.role === "time" ? previous.due : null;
+  return {
+    action: isFuller ? { ...earlier, implied: action.implied } : action,
+    due: lead && next.due ? { ...lead, when: { ...lead.when, ...next.due.when } } : (next.due ?? previous.due),
+  };
+}
+
+/** The last action, if only a few fragments of its sentence follow it. */
+function openActionIndex(clauses: ReadClause[]): number {
+  for (let at = clauses.length - 1; at >= 0 && at >= clauses.length - 5; at--) {
+    const clause = clauses[at];
+    if (clause?.action) return at;
+    if (clause?.role !== "fragment" || clause.joint === "stop") break;
+  }
+  return -1;
+}
+
+/** The clauses so far are kept up to `from`, and `clause` takes the place of the rest. */
+type Placing = [from: number, clause: ReadClause];
+
+/** Joins a piece to the clauses that it belongs with. */
+export function place(text: string, clauses: ReadClause[], next: ReadClause): Placing {
+  const last = clauses.length - 1;
+  const previous = clauses[last];
+  if (!previous) return [0, next];
+  const openAt = openActionIndex(clauses);
+  const open = clauses[openAt];
+  const fits = (first: ReadClause) => next.end - first.start <= LONGEST_JOINED && first.rereads < MOST_REREADS;
+  const isHeading = next.role === "time" && next.joint === "stop" && /^\s*:/.test(text.slice(next.end, next.end + 2));
+  if (open && fits(open) && !isHeading && continues(open, next, open === previous)) {
+    const whole = readPiece(text, { ...open, end: next.end }, open.carry);
+    return [openAt, { ...whole, action: whole.action ?? open.action, rereads: open.rereads + 1 }];
+  }
+  const isSameLine = !text.slice(previous.end, next.start).includes("\n");
+  if (previous.action && next.role === "withdrawal" && isSameLine)
+    return [last, { ...previous, end: next.end, action: null, role: "statement" }];
+  const { action } = next;
+  const { start, joint } = previous;
+  if (action && fits(previous)) {
+    if (leadsInto(previous, next)) return [last, { ...next, start, joint, ...merge(previous, next, action) }];
+    // "Reissue it" means nothing in a task without the words before it.
+    if (!previous.action && action.kind === "todo" && action.isSequel && isSameLine)
+      return [last, { ...next, start, joint }];
+  }
+  return [last + 1, action?.looksBack && !next.due ? { ...next, due: previous.due } : next];
+}
