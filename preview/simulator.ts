@@ -20,7 +20,7 @@ export const simulator = {
   setDrive: simulatedDrive.setMode,
   now: handset.now,
   advance: handset.advance,
-  /** Only a reload ends the page's JavaScript, so here the app keeps its listeners and is opened again. */
+  /** Only a reload ends the page's JavaScript, and a caller could not await one. So the app is only opened again. */
   async reboot(options?: { offForMs?: number }) {
     await handset.powerCycle(options);
     await handset.openApp();

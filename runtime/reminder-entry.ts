@@ -1,7 +1,7 @@
 import { listenForReminders } from "@/lib/reminders/listen.device";
 
 import { clock } from "./phone/clock";
-import { notifications, onBackgroundPress } from "./phone/notifications";
+import { alarms, notifications, onBackgroundPress } from "./phone/notifications";
 import { telecom } from "./phone/telecom";
 import { reminderEngine } from "./reminders";
 import { showFailure } from "./toast";
@@ -10,6 +10,7 @@ import { showFailure } from "./toast";
 export function receiveReminders(): void {
   void listenForReminders({
     notifications,
+    alarms,
     onBackgroundPress,
     telecom,
     now: clock.now,

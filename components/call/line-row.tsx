@@ -19,7 +19,8 @@ interface LineRowProps {
 /** Another call, or one person of a conference. */
 export function LineRow({ line, canHangUp, children }: LineRowProps) {
   const who = callerInBrief(line, useHomeRegion());
-  const hangUp = () => telecom.hangUp(line.id).catch(showFailure);
+  const hangUp = () =>
+    ("state" in line ? telecom.hangUp(line.id) : telecom.dropParticipant(line.id)).catch(showFailure);
   return (
     <View className="min-h-14 flex-row items-center gap-3 self-stretch rounded-2xl bg-ink/[0.07] py-1 pl-3 pr-1">
       <Avatar name={line.name} size={36} />

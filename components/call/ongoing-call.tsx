@@ -36,9 +36,8 @@ function People({ call, others }: Omit<OngoingCallProps, "snapshot">) {
           <CallStatus call={line} className="text-[13px] leading-[18px]" />
         </LineRow>
       ))}
-      {/* The first person's id names the whole conference, so they cannot be dropped alone. */}
       {call.participants.map((person) => (
-        <LineRow key={person.id} line={person} canHangUp={person.id !== call.id} />
+        <LineRow key={person.id} line={person} canHangUp />
       ))}
     </>
   );

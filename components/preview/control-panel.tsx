@@ -3,7 +3,7 @@ import { cn } from "@/components/ui/cn";
 import { FirstMinute } from "./first-minute";
 import { NotificationCard } from "./notification-card";
 import { PanelSection } from "./panel-parts";
-import { CallControls, ClockControls, FaultControls, PermissionControls, PhoneControls } from "./phone-controls";
+import { CallControls, ClockControls, PermissionControls, PhoneControls, ServiceControls } from "./phone-controls";
 import { useShade } from "./use-phone";
 
 interface ControlPanelProps {
@@ -39,7 +39,7 @@ export function ControlPanel({ className, onPhoneNeeded }: ControlPanelProps) {
       </div>
       <PhoneControls />
       <PermissionControls />
-      <FaultControls />
+      <ServiceControls />
     </aside>
   );
 }

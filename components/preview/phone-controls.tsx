@@ -4,7 +4,7 @@ import { useFormats, useNow } from "@/hooks/use-time";
 import { DRIVE_MODES } from "@/lib/drive/types";
 import { SUMMARY_MODES } from "@/lib/summary/summary.local";
 import { PERMISSION_NAMES, type PermissionName } from "@/preview/permissions";
-import { handset, simulatedDrive, summaryService } from "@/preview/phone";
+import { handset, simulatedDrive, simulatedReminders, summaryService } from "@/preview/phone";
 import { SAMPLE_CALLERS } from "@/preview/sample-contacts";
 import { simulator } from "@/preview/simulator";
 
@@ -93,7 +93,7 @@ export function PhoneControls() {
   );
 }
 
-export function FaultControls() {
+export function ServiceControls() {
   const summaryMode = useStore(summaryService, (state) => state.mode);
   const driveMode = useStore(simulatedDrive.store, (state) => state.mode);
   return (
@@ -113,6 +113,8 @@ export function FaultControls() {
 
 export function PermissionControls() {
   const statuses = useStore(handset.permissions.store);
+  const channelBlocked = useStore(simulatedReminders.store, (state) => state.blockedChannels.length > 0);
+  const restricted = useStore(simulatedReminders.store, (state) => state.restricted);
   return (
     <PanelSection title="Permissions that the phone allows">
       <PanelRow>
@@ -124,6 +126,16 @@ export function PermissionControls() {
             onChange={(on) => simulator.setPermission(name, on)}
           />
         ))}
+        <PanelToggle
+          label="Callback channel"
+          on={!channelBlocked}
+          onChange={(on) => simulator.setChannelBlocked(!on)}
+        />
+        <PanelToggle
+          label="Running in the background"
+          on={!restricted}
+          onChange={(on) => simulator.setBackgroundRestricted(!on)}
+        />
       </PanelRow>
     </PanelSection>
   );

@@ -1,20 +1,22 @@
 import type { NotificationResponse } from "expo-notifications";
 
-import type { TelecomModule } from "@/modules/telecom/types";
+import type { AlarmsModule } from "@/modules/alarms/types";
+import type { CallSnapshot, TelecomModule } from "@/modules/telecom/types";
 
 import type { ReminderEngine } from "./engine";
 import { isReminderId } from "./ids";
 import type { NotificationsApi } from "./notifications.device";
 import type { PressAction } from "./types";
 
-/** The call screen can be in front this long before JavaScript listens, and the library drops what rings meanwhile. */
-const START_UP_MS = 15_000;
+/** The library drops an alert after 3 seconds, and JavaScript that is that busy hears of it later still. */
+const STALL_MS = 15_000;
 const BUTTONS: PressAction[] = ["call", "snooze", "done"];
 
 export type PressHandler = (response: NotificationResponse) => Promise<void>;
 
 interface ListenerParts {
   notifications: NotificationsApi;
+  alarms: Pick<AlarmsModule, "handlerIsSet">;
   /** Registers the task that Android runs for a press while the app is closed. */
   onBackgroundPress: (handler: PressHandler) => Promise<unknown>;
   telecom: Pick<TelecomModule, "addListener" | "getSnapshot">;
@@ -24,12 +26,14 @@ interface ListenerParts {
   onFailure: (error: unknown) => void;
 }
 
+/** A call's id begins with its start, which can be long before this run of the app. */
+const startOfCalls = ({ calls: [oldest] }: CallSnapshot) => (oldest ? new Date(parseInt(oldest.id, 10)) : null);
+
 /** Runs first in every start of the JavaScript: the app's, the call screen's and a background task's. */
 export function listenForReminders(parts: ListenerParts) {
   const { notifications, telecom, now, loadEngine, onFailure } = parts;
-  const justNow = () => new Date(now().getTime() - START_UP_MS);
   const inCall = () => telecom.getSnapshot().calls.length > 0;
-  let callSince = inCall() ? justNow() : null;
+  let callSince = startOfCalls(telecom.getSnapshot());
 
   const onPress: PressHandler = async ({ actionIdentifier, notification }) => {
     const alertId = notification.request.identifier;
@@ -45,15 +49,16 @@ export function listenForReminders(parts: ListenerParts) {
       return { shouldShowBanner: loud, shouldPlaySound: loud, shouldShowList: true, shouldSetBadge: false };
     },
     handleError() {
-      loadEngine().noteUnheard({ from: justNow(), to: now() });
+      loadEngine().noteUnheard({ from: new Date(now().getTime() - STALL_MS), to: now() });
       loadEngine().reconcile().catch(onFailure);
     },
   });
+  parts.alarms.handlerIsSet();
   notifications.addNotificationResponseReceivedListener(onPress);
 
-  telecom.addListener("onSnapshot", ({ calls }) => {
+  telecom.addListener("onSnapshot", (snapshot) => {
     const from = callSince;
-    callSince = calls.length > 0 ? (from ?? now()) : null;
+    callSince = snapshot.calls.length > 0 ? (from ?? startOfCalls(snapshot)) : null;
     if (from && !callSince) return loadEngine().callEnded({ from, to: now() }).catch(onFailure);
   });
 

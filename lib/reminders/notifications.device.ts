@@ -95,7 +95,7 @@ export function createReminderPhone(notifications: NotificationsApi, alarms: Ala
 
     listed: async () => (await notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
     shown,
-    lastRearm: async () => new Date(await alarms.getLastRearm()),
+    lastLapse: async () => new Date(await alarms.getLastLapse()),
 
     async arm(alert, at) {
       const trigger = { type: DATE_TRIGGER, date: at.getTime(), channelId: CHANNELS[alert.priority] };
@@ -109,7 +109,7 @@ export function createReminderPhone(notifications: NotificationsApi, alarms: Ala
     dismiss: (id) => notifications.dismissNotificationAsync(id),
 
     mirror: (dueTimes) => alarms.setDueTimes(dueTimes.map(Number), CHANNELS.high),
-    clearRestartNotice: () => alarms.clearOverdueNotice(),
+    clearOverdueNotice: () => alarms.clearOverdueNotice(),
 
     async erase() {
       await notifications.cancelAllScheduledNotificationsAsync();

@@ -11,8 +11,8 @@ export const REPEAT_MINUTES = 10;
 const ARMED_TASKS = 200;
 /** The newest overdue reminders keep a notification of their own, and one more stands for the rest. */
 const SHOWN_TASKS = 10;
-/** With the app closed, this many more can ring twice each before the shade's limit of about 50 is near. */
-const ROOM_IN_SHADE = 12;
+/** With the app closed, this many more can ring before the shade's limit of about 50 is near. */
+const ROOM_IN_SHADE = 24;
 
 export interface Situation {
   now: Date;
@@ -23,7 +23,6 @@ export interface Situation {
   shown: Set<string>;
   problems: Problem[];
   repeat: boolean;
-  inCall: boolean;
   region: string | undefined;
   /** An alert at this time may never have reached the shade, or was wiped from it. */
   mayBeLost: (at: Date) => boolean;
@@ -61,7 +60,7 @@ function isOwed(task: DueTask, { stage, alertAt }: Reminder, { listed, shown, ma
 
 /** Decides, with no I/O, what Android should hold for these tasks. */
 export function planReminders(situation: Situation): Plan {
-  const { now, shown, problems, region, inCall } = situation;
+  const { now, shown, problems, region } = situation;
   const plan: Plan = { alarms: [], showNow: [], keep: new Set([TEST_ID]), progress: [] };
   const all = situation.tasks.map((task) => ({ task, reminder: progressOf(task, situation) }));
   const unanswered = all.filter(({ reminder }) => reminder.stage !== "answered");
@@ -77,7 +76,7 @@ export function planReminders(situation: Situation): Plan {
   let backlogGrew = false;
   overdue.forEach(({ task, reminder }, rank) => {
     const owed = isOwed(task, reminder, situation);
-    if (owed && (inCall || isBlocked(task.priority, problems))) {
+    if (owed && isBlocked(task.priority, problems)) {
       reminder.stage = "waiting";
       return;
     }

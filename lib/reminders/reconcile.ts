@@ -35,9 +35,9 @@ export function createReconciler({ db, now, region, phone, settings, inCall }: R
 
     const [blind, calls] = [[...unheard], inCall() ? [] : [...endedCalls]];
     const startedAt = now();
-    const [problems, lastRearm] = [await phone.problems(), await phone.lastRearm()];
+    const [problems, lastLapse] = [await phone.problems(), await phone.lastLapse()];
     // Whatever else drops an alarm or makes it inexact also ends this run of the app.
-    const conditions = `${problems} ${lastRearm.getTime()}`;
+    const conditions = `${problems} ${lastLapse.getTime()}`;
     if (conditions !== armedUnder) armed.clear();
     armedUnder = conditions;
     // In this order, an alarm that rings between the two reads is in both, and never in neither.
@@ -55,9 +55,8 @@ export function createReconciler({ db, now, region, phone, settings, inCall }: R
       shown,
       problems,
       repeat: settings.get().repeatReminders,
-      inCall: inCall(),
       region: region(),
-      mayBeLost: (at) => (at < lastRearm && lastRearm <= startedAt) || within(blind)(at),
+      mayBeLost: (at) => (at < lastLapse && lastLapse <= startedAt) || within(blind)(at),
       fellInCall: within(calls),
     });
 
@@ -87,7 +86,7 @@ export function createReconciler({ db, now, region, phone, settings, inCall }: R
     for (const row of overtaken) row.stage = "waiting";
     await saveProgress(db, { due, before, after: plan.progress, now: startedAt });
     await phone.mirror(plan.progress.filter(({ stage }) => stage !== "answered").map(({ dueAt }) => dueAt));
-    if (!inCall() && !isBlocked("high", problems)) await phone.clearRestartNotice();
+    if (!isBlocked("high", problems)) await phone.clearOverdueNotice();
     unheard.splice(0, blind.length);
     endedCalls.splice(0, calls.length);
     return overtaken.length > 0 ? run() : problems;

@@ -30,15 +30,16 @@ export interface ReminderPhone {
   /** Alerts that have not rung. Android may have dropped their alarms all the same. */
   listed(): Promise<string[]>;
   shown(): Promise<string[]>;
-  lastRearm(): Promise<Date>;
+  /** An alert from before this time may never have reached the shade. */
+  lastLapse(): Promise<Date>;
   /** Does nothing, silently, if the time has passed. */
   arm(alert: Alert, at: Date): Promise<void>;
   disarm(id: string): Promise<void>;
   show(alert: Alert): Promise<void>;
   dismiss(id: string): Promise<void>;
-  /** Feeds the notice that is posted after a restart with no JavaScript running. */
+  /** Feeds the notice that is posted after a lapse with no JavaScript running. */
   mirror(dueTimes: Date[]): Promise<void>;
-  clearRestartNotice(): Promise<void>;
+  clearOverdueNotice(): Promise<void>;
   erase(): Promise<void>;
 }
 

@@ -6,14 +6,19 @@ import type { AlarmClock } from "./android";
 const NOTICE = "alarms:overdue";
 
 /** Stands in for modules/alarms, and for the library's own receiver, which sets the saved alarms again. */
-export function createSimulatedAlarms(handset: Handset, { store, schedule, post }: AlarmClock): AlarmsModule {
+export function createSimulatedAlarms(handset: Handset, clock: AlarmClock, handlerIsSet: () => void): AlarmsModule {
+  const { store, schedule, post } = clock;
   const { permissions, shade } = handset;
-  const safetyNet = handset.keep("safety-net", { dueTimes: [] as number[], noticeChannel: "", lastRearm: 0 });
+  const safetyNet = handset.keep("safety-net", { dueTimes: [] as number[], noticeChannel: "", lastLapse: 0 });
 
   function rearm() {
-    const { dueTimes, noticeChannel } = safetyNet.getState();
     Object.values(store.getState().requests).forEach(schedule);
-    safetyNet.setState({ lastRearm: handset.now() });
+    afterLapse();
+  }
+
+  function afterLapse() {
+    const { dueTimes, noticeChannel } = safetyNet.getState();
+    safetyNet.setState({ lastLapse: handset.now() });
     const overdue = dueTimes.filter((at) => at <= handset.now()).length;
     if (overdue === 0) return;
     const body = overdue === 1 ? "1 reminder is waiting." : `${overdue} reminders are waiting.`;
@@ -21,10 +26,15 @@ export function createSimulatedAlarms(handset: Handset, { store, schedule, post 
   }
 
   handset.onPower((event) => event === "boot" && rearm());
-  permissions.store.subscribe((now, was) => now.exactAlarms === "granted" && was.exactAlarms !== "granted" && rearm());
+  permissions.store.subscribe((now, was) => {
+    if (now.exactAlarms === "granted" && was.exactAlarms !== "granted") rearm();
+    if (now.notifications === "granted" && was.notifications !== "granted") afterLapse();
+  });
+  store.subscribe((now, was) => now.blockedChannels.length < was.blockedChannels.length && afterLapse());
   shade.onPress(NOTICE, () => handset.openApp("/tasks"));
 
   return {
+    handlerIsSet,
     getAccess: async () => ({ exact: permissions.has("exactAlarms"), restricted: store.getState().restricted }),
     async openSystemSettings(page, channelId) {
       if (page === "notifications") permissions.set("notifications", "granted");
@@ -33,11 +43,11 @@ export function createSimulatedAlarms(handset: Handset, { store, schedule, post 
       store.setState(({ blockedChannels }) => ({ blockedChannels: blockedChannels.filter((id) => id !== channelId) }));
       await handset.resume();
     },
-    getLastRearm: async () => safetyNet.getState().lastRearm,
+    getLastLapse: async () => safetyNet.getState().lastLapse,
     setDueTimes: async (dueTimes, noticeChannel) => safetyNet.setState({ dueTimes, noticeChannel }),
     clearOverdueNotice: async () => shade.remove(NOTICE),
     async erase() {
-      safetyNet.setState({ dueTimes: [], lastRearm: 0 });
+      safetyNet.setState({ dueTimes: [], lastLapse: 0 });
       shade.remove(NOTICE);
     },
   };

@@ -10,6 +10,7 @@ import { createAlarmClock, type SavedRequest } from "./android";
 
 const OWNER = "expo-notifications";
 const BODY_TAP = "expo.modules.notifications.actions.DEFAULT";
+const SECOND_ALERT = "reminder:second:";
 const HANDLER_TIMEOUT_MS = 3000;
 
 const asNotification = (identifier: string) => ({ request: { identifier } }) as Expo.Notification;
@@ -25,6 +26,7 @@ export function createSimulatedReminders(handset: Handset) {
 
   const newProcess = () => ({
     inFront: false,
+    handlerIsSet: false,
     handler: null as Expo.NotificationHandler | null,
     listeners: createListeners<[Expo.NotificationResponse]>(),
     task: null as PressHandler | null,
@@ -34,7 +36,7 @@ export function createSimulatedReminders(handset: Handset) {
 
   async function receive(request: SavedRequest) {
     let silent = false;
-    if (app.inFront) {
+    if (app.inFront && app.handlerIsSet) {
       const { handler } = app;
       let timer: ReturnType<typeof setTimeout> | undefined;
       const timeout = new Promise<null>((resolve) => (timer = setTimeout(() => resolve(null), HANDLER_TIMEOUT_MS)));
@@ -43,7 +45,9 @@ export function createSimulatedReminders(handset: Handset) {
       if (!behaviour) return handler?.handleError?.(request.id, new Error("ERR_NOTIFICATION_TIMEOUT"));
       silent = !behaviour.shouldPlaySound;
     }
-    if (clock.post(request, OWNER, silent)) await rings.emit(request, silent);
+    if (!clock.post(request, OWNER, silent)) return;
+    if (request.id.startsWith(SECOND_ALERT)) shade.remove(request.id.replace(SECOND_ALERT, "reminder:first:"));
+    await rings.emit(request, silent);
   }
 
   /** One press comes as the last response, to the listeners, and to the background task as well. */
@@ -148,9 +152,10 @@ export function createSimulatedReminders(handset: Handset) {
 
   return {
     notifications,
-    alarms: createSimulatedAlarms(handset, clock),
+    alarms: createSimulatedAlarms(handset, clock, () => void (app.handlerIsSet = true)),
     onBackgroundPress: async (task: PressHandler) => void (app.task = task),
     controls,
+    store,
     deliver,
     onLaunch: launches.add,
     onRing: rings.add,

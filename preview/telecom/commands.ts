@@ -2,7 +2,7 @@ import type { AudioRoute } from "@/modules/telecom/types";
 
 import type { Dialling } from "./dialling";
 import type { Exchange } from "./exchange";
-import { idOf, type Line } from "./state";
+import type { Line } from "./state";
 
 /** What the network has been sent. It is kept in memory only, since keyed digits are often PINs. */
 export function createOutbox() {
@@ -52,12 +52,12 @@ export function createCommands(exchange: Exchange, dialling: Dialling, outbox: O
         if (number !== null && message?.trim()) outbox.texts.push({ number, message });
         end(state, line, "user");
       }),
-    hangUp: (callId: string) =>
+    hangUp: (callId: string) => onLine(callId, (line, state) => end(state, line, "user")),
+    dropParticipant: (personId: string) =>
       change((state) => {
         for (const line of state.lines) {
-          const participant = line.parties.find(({ id }) => id === callId);
-          if (idOf(line) === callId) end(state, line, "user");
-          else if (participant) end(state, line, "user", participant);
+          const participant = line.parties.find(({ id }) => id === personId);
+          if (participant && line.parties.length > 1) end(state, line, "user", participant);
         }
       }),
     async swap(callId: string) {

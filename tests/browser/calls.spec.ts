@@ -187,6 +187,18 @@ test("a conference gives a record for each person and one post-call screen", asy
   await expect(phone.text(/to write up/)).toHaveCount(0);
 });
 
+test("a conference's first person can be dropped alone", async ({ phone, page }) => {
+  await phone.start(CONTACTS);
+  await phone.answer();
+  await phone.simulator.ring({ number: OMAR.phones[0] });
+  await phone.button("Answer").click();
+  await phone.button("Merge").click();
+  await expect(callScreen(page)).toContainText("Conference");
+  await phone.button("Hang up on Mara Quill").click();
+  await expect(callScreen(page).getByRole("heading")).toHaveText("Omar Reyes");
+  expect(await states(phone)).toEqual(["active"]);
+});
+
 test("a bar leads back to the call from a tab and from a page", async ({ phone, page }) => {
   const bar = page.getByRole("button", { name: "Return to call · Mara Quill" });
   await phone.start(CONTACTS);

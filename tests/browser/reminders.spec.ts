@@ -86,8 +86,9 @@ test("a refusal is told when scheduling and on Tasks, and one button mends it", 
 test("the health page mends a restriction and a blocked channel, and sends a test", async ({ page, phone }) => {
   await phone.start();
   await page.goto("/settings/reminders");
-  await phone.simulator.setBackgroundRestricted(true);
-  await phone.simulator.setChannelBlocked(true);
+  await phone.button("Simulator").click();
+  for (const name of ["Running in the background", "Callback channel"]) await phone.button(name).click();
+  await phone.button("Simulator").click();
   await phone.button("Change: Background activity").click();
   await phone.button("Turn on: High-priority reminders").click();
   await expect(phone.text("Ready to ring")).toBeVisible();

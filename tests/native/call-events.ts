@@ -227,6 +227,19 @@ export const SCENARIOS: Record<string, Step[]> = {
       records: [{ conferenceId: A, wantsWriteUp: false }],
     },
   ],
+  "the first person is dropped alone, and a second tap does nothing": [
+    ...withBenToo,
+    merge(joined),
+    {
+      event: ["dropParticipant", A],
+      asks: ["1 Disconnect"],
+      android: [...ends(1), ...line(2, { parentKey: null }), ...ends(9)],
+      calls: ["Ben active"],
+      records: [{ id: A, conferenceId: A, wantsWriteUp: true }],
+    },
+    { event: ["dropParticipant", A] },
+    { event: ["dropParticipant", B] },
+  ],
   "a call from a car that needs a SIM": [
     {
       event: ["placeCall", ANN, null, []],

@@ -118,6 +118,22 @@ test.each(MODULES)("modules/%s declares exactly the components that it has", asy
   }
 });
 
+test("modules/alarms outranks expo-notifications' receiver, and overrides only what that leaves open", async () => {
+  const library = "node_modules/expo-notifications/android";
+  const priorityIn = async (folder: string) =>
+    componentsOf(await readManifest(folder))
+      .flatMap((node) => node["intent-filter"] ?? [])
+      .filter(({ action }) => namesOf(action).includes("expo.modules.notifications.NOTIFICATION_EVENT"))
+      .map(({ $ }) => Number($["android:priority"]))[0];
+  expect(await priorityIn("modules/alarms/android")).toBeGreaterThan(await priorityIn(library));
+
+  const ours = read(sourcesOf("alarms").find((file) => file.endsWith("/AlertReceiver.kt")));
+  const theirs = read(`${library}/src/main/java/expo/modules/notifications/service/NotificationsService.kt`);
+  const overrides = [...ours.matchAll(/override (fun \w+\(.*\))/g)].map(([, signature]) => signature);
+  expect(overrides).toHaveLength(2);
+  for (const signature of overrides) expect(theirs).toContain(`open ${signature}`);
+});
+
 describe("modules/telecom", () => {
   let components;
   const component = (name: string) => components.find((node) => nameOf(node).endsWith(`.${name}`));

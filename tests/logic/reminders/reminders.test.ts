@@ -26,6 +26,7 @@ describe("ringing", () => {
     ]);
     await rig.handset.killApp();
     await rig.wait(60);
+    expect(titles(rig)).toEqual(["Still due: Call back (202) 555-0143"]);
     await rig.open();
     expect(ringMinutes(rig)).toEqual([2, 12]);
     expect(titles(rig)).toEqual(["Still due: Call back (202) 555-0143"]);
@@ -43,14 +44,36 @@ describe("ringing", () => {
   test("during a call it is silent, and it rings when the call ends", async () => {
     const rig = await reminderRig();
     await rig.promise(2);
-    rig.handset.permissions.set("dialerRole", "granted");
-    await rig.telephony.controls.ring({ number: "+12025550199" });
+    await rig.takeCall();
     await rig.wait(5);
     await rig.settle();
     expect(ringMinutes(rig)).toEqual([]);
     await rig.telephony.controls.remoteHangUp();
     await rig.settle();
     expect(ringMinutes(rig)).toEqual([5]);
+  });
+
+  test("it still rings after the call if the app restarted meanwhile", async () => {
+    const rig = await reminderRig();
+    await rig.promise(2);
+    await rig.takeCall();
+    await rig.wait(3);
+    await rig.handset.killApp();
+    await rig.wait(2);
+    await rig.open();
+    await rig.telephony.controls.remoteHangUp();
+    expect(ringMinutes(rig)).toEqual([5]);
+  });
+
+  test("one that is found to have been missed during a call is in the shade, even if the app then dies", async () => {
+    const rig = await reminderRig();
+    await rig.promise(2, { priority: "normal" });
+    await rig.handset.forceStop();
+    await rig.wait(5);
+    await rig.takeCall();
+    await rig.settle();
+    await rig.handset.killApp();
+    expect([titles(rig), ringMinutes(rig)]).toEqual([["Call back (202) 555-0143"], []]);
   });
 
   test("a time picked across a clock change rings as picked", async () => {
@@ -219,6 +242,30 @@ describe("Android's faults", () => {
     await rig.wait(30);
     await rig.handset.grantInSystemSettings("notifications", "exactAlarms");
     expect([ringMinutes(rig), rig.app.engine.health.getState().problems]).toEqual([[30], []]);
+  });
+
+  test("one that falls due with a screen in front and JavaScript still loading is not dropped", async () => {
+    const rig = await reminderRig();
+    await rig.promise(2);
+    await rig.handset.killApp();
+    rig.android.setInFront(true);
+    await rig.wait(2);
+    expect(titles(rig)).toEqual(["Call back (202) 555-0143"]);
+  });
+
+  test.each([
+    ["notifications", (rig, on) => rig.handset.permissions.set("notifications", on ? "granted" : "denied")],
+    ["its channel", (rig, on) => rig.android.controls.setChannelBlocked(!on)],
+  ])("%s off across the due time, then on, all with the app closed: a notice, then the reminder", async (_, allow) => {
+    const rig = await reminderRig();
+    await rig.promise(5);
+    await rig.handset.killApp();
+    await allow(rig, false);
+    await rig.wait(30);
+    await allow(rig, true);
+    expect([rig.app, titles(rig)]).toEqual([null, ["Callbacks overdue"]]);
+    await rig.open();
+    expect([titles(rig), ringMinutes(rig)]).toEqual([["Call back (202) 555-0143"], [30]]);
   });
 
   test("regaining exact alarms sets them again with the app closed", async () => {

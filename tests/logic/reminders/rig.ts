@@ -61,12 +61,13 @@ export async function reminderRig({ start = undefined, sqlite = new Sqlite(":mem
       phone: createReminderPhone(mortal(android.notifications, asyncNames), mortal(android.alarms)),
       inCall: () => telecom.getSnapshot().calls.length > 0,
       openScreen: (path) => log.screens.push(path),
-      placeCall: async (request) => log.calls.push(request) > 0,
+      async placeCall(request) {
+        log.calls.push(request);
+        return (await telecom.placeCall(request.number, request.simSlot, [])) !== "failed";
+      },
     });
     app = Object.assign(run, { tasks, engine, settings, telecom, stop: engine.watch(onFailure) });
-    const { notifications, onBackgroundPress } = android;
-    const now = context.now;
-    await listenForReminders({ notifications, onBackgroundPress, telecom, now, loadEngine: () => engine, onFailure });
+    await listenForReminders({ ...android, telecom, now: context.now, loadEngine: () => engine, onFailure });
   }
 
   handset.onPower((event) => {
@@ -91,6 +92,13 @@ export async function reminderRig({ start = undefined, sqlite = new Sqlite(":mem
       await launch();
       await handset.openApp();
     },
+    /** Android starts the call screen alone, with none of the app's start-up work. */
+    async takeCall(number = NUMBER) {
+      await telephony.controls.ring({ number });
+      await launch();
+      android.setInFront(true);
+      await app.telecom.answer(telephony.controls.calls().at(-1).id);
+    },
     dieAfter: (steps) => void (fuse = steps),
     settle: () => app?.engine.reconcile().catch(onFailure),
     in: (minutes) => new Date(handset.now() + minutes * MINUTE),
@@ -111,6 +119,7 @@ export async function reminderRig({ start = undefined, sqlite = new Sqlite(":mem
   };
 
   await rig.open();
+  await app.telecom.requestRole();
   if (access) await app.engine.requestAccess();
   return rig;
 }

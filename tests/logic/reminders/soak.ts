@@ -3,8 +3,9 @@ import Sqlite from "libsql";
 
 import { parseAlertId } from "@/lib/reminders/ids";
 import { REPEAT_MINUTES } from "@/lib/reminders/plan";
+import { NOTICE_OWNER } from "@/preview/telecom/notices";
 
-import { Killed, MINUTE, reminderRig } from "./rig";
+import { Killed, MINUTE, NUMBER, reminderRig } from "./rig";
 
 const pick = fc.nat(5);
 const minutes = fc.constantFrom(1, 2, 5, 10, 11, 30, 90);
@@ -22,6 +23,8 @@ export const sequences = fc.array(
     step("snooze", { pick, fuse, minutes: fc.constantFrom(10, 30, 60) }),
     step("done", { pick, fuse }),
     step("delete", { pick, fuse }),
+    often(step("takeCall")),
+    often(step("hangUp", { fuse, minutes, outcome: fc.constantFrom("left open", "done", "moved") })),
     step("replay", { pick }),
     step("swipe", { pick }),
     step("open", { fuse }),
@@ -55,6 +58,7 @@ export async function play(steps) {
   const keyOf = (taskId, dueAt) => `${taskId} ${dueAt.getTime()}`;
   const promiseOf = (key) => promises.get(key) ?? promises.set(key, { first: 0, second: 0, excuses: 0 }).get(key);
   const excuseAll = () => promises.forEach((promise) => promise.excuses++);
+  const reminders = () => rig.shade().filter(({ owner }) => owner !== NOTICE_OWNER);
   const nth = (list, index) => list[index % list.length];
   let open = new Map();
   let heard = 0;
@@ -62,7 +66,11 @@ export async function play(steps) {
   let interrupted = false;
   /** Something has stopped Android from ringing on time, since the app last ran. */
   let hindered = false;
-  let blindSpell = false;
+  /** Only with a screen in front is the app asked whether an alert may sound. */
+  let inFront = true;
+  /** Alerts that came silently during a call, and must sound when it ends. */
+  const muffled = new Set();
+  const inCall = () => rig.telephony.controls.calls().length > 0;
 
   async function inApp(fuse, act = async (_app) => {}) {
     await rig.open();
@@ -81,30 +89,54 @@ export async function play(steps) {
     delete: (given) => onTask(given, (tasks, id) => tasks.remove(id)),
     open: ({ fuse }) => inApp(fuse),
     wait: ({ minutes }) => handset.advance(minutes * MINUTE),
+    async takeCall() {
+      if (!inCall()) await rig.takeCall();
+    },
+    /** The post-call screen then asks whether the call settled the callback. */
+    async hangUp({ fuse, minutes, outcome }) {
+      if (!inCall()) return;
+      // What sounded during the call, with no screen in front, sounds again after it.
+      const callStart = parseInt(rig.telephony.controls.calls()[0].id, 10);
+      for (const promise of promises.values()) if (promise.soundedAt >= callStart) promise.excuses++;
+      if (!rig.app) muffled.clear();
+      rig.dieAfter(fuse);
+      await rig.telephony.controls.remoteHangUp();
+      const { app } = rig;
+      if (!app) return;
+      await observe();
+      await rig.open();
+      const [callback] = await app.tasks.openCallbacksTo({ contactId: null, numberKey: NUMBER.replaceAll(" ", "") });
+      if (callback && outcome === "done") await app.tasks.complete(callback.id);
+      if (callback && outcome === "moved") await app.tasks.update(callback.id, { dueAt: rig.in(minutes + 0.25) });
+      await rig.settle();
+    },
     kill: () => handset.killApp(),
     forceStop: () => ((hindered = true), handset.forceStop()),
-    swipe: ({ pick }) => handset.shade.remove(nth(rig.shade(), pick)?.id),
+    swipe: ({ pick }) => handset.shade.remove(nth(reminders(), pick)?.id),
     async reboot({ minutes }) {
       excuseAll();
       await handset.reboot({ offForMs: minutes * MINUTE });
-      const missed = [...open.values()].some((task) => task.dueAt <= rig.in(0) && !rang(task));
-      if (missed && !interrupted && handset.permissions.has("notifications") && rig.shade().length === 0) faults.lost++;
-      hindered ||= missed;
+      hindered = expectNotice() || hindered;
     },
     async permission({ name, granted }) {
       excuseAll();
       hindered = true;
       if (!granted) await handset.killApp();
-      blindSpell ||= name === "notifications" && !granted;
+      // An alert in the very millisecond that a lapse ends would count as after it.
+      await handset.advance(1);
+      const regained = granted && !handset.permissions.has(name);
       handset.permissions.set(name, granted ? "granted" : "denied");
+      if (regained) expectNotice();
     },
     async press({ pick, button, fuse }) {
       const entry = nth(
-        rig.shade().filter(({ actions }) => actions.length > 0),
+        reminders().filter(({ actions }) => actions.length > 0),
         pick,
       );
       if (!entry) return;
       rig.dieAfter(fuse);
+      const { taskId, dueAt } = parseAlertId(entry.id);
+      muffled.delete(keyOf(taskId, dueAt));
       await handset.shade.press(entry.id, button);
       if (rig.app) presses.push([entry.id, button]);
     },
@@ -118,33 +150,40 @@ export async function play(steps) {
     },
   };
 
-  function rang(task) {
-    const { first, second } = promiseOf(keyOf(task.id, task.dueAt));
-    return first + second > 0;
+  const rang = (task) => promiseOf(keyOf(task.id, task.dueAt)).shown;
+
+  /** After a lapse, the shade must tell of what was missed with no help from the app. */
+  function expectNotice() {
+    const missed = [...open.values()].some((task) => task.dueAt <= rig.in(0) && !rang(task));
+    if (missed && !interrupted && handset.permissions.has("notifications") && reminders().length === 0) faults.lost++;
+    return missed;
   }
 
-  async function observe() {
+  async function observe(overCall = false) {
     const before = open;
     const rows = (await rig.rows()).filter(({ status }) => status !== "done");
     open = new Map(rows.map((task) => [keyOf(task.id, task.dueAt), task]));
-    for (const { id, at } of log.rings.slice(heard)) {
+    for (const { id, at, silent } of log.rings.slice(heard)) {
       const alert = parseAlertId(id);
       if (!alert) continue;
       const key = keyOf(alert.taskId, alert.dueAt);
       const round = id.includes(":second:") ? "second" : "first";
       const earliest = alert.dueAt.getTime() + (round === "second" ? REPEAT_MINUTES * MINUTE : 0);
       if (at < earliest || (!before.has(key) && !open.has(key) && !interrupted)) faults.ghost++;
-      if (++promiseOf(key)[round] > 1 + promiseOf(key).excuses) faults.duplicate++;
+      const promise = Object.assign(promiseOf(key), { shown: true });
+      if (silent) {
+        muffled.add(key);
+        continue;
+      }
+      muffled.delete(key);
+      promise.soundedAt = at;
+      if (overCall) faults.ghost++;
+      if (++promise[round] > 1 + promise.excuses) faults.duplicate++;
     }
     heard = log.rings.length;
     const able = handset.permissions.has("notifications") && handset.permissions.has("exactAlarms");
-    for (const task of open.values()) {
-      const promise = promiseOf(keyOf(task.id, task.dueAt));
-      // Refused while the app was closed, and allowed again before it next ran: only the Tasks tab can show it.
-      promise.unringable ||= blindSpell && task.dueAt <= rig.in(0);
-      const owed = task.dueAt <= rig.in(0) && !rang(task) && !promise.unringable;
-      if (owed && able && !hindered && !interrupted) faults.lost++;
-    }
+    const owed = (task, key) => task.dueAt <= rig.in(0) && (!rang(task) || (!inCall() && muffled.has(key)));
+    if (able && !hindered && !interrupted) faults.lost += [...open].filter(([key, task]) => owed(task, key)).length;
   }
 
   async function perform(given) {
@@ -153,15 +192,18 @@ export async function play(steps) {
     });
     rig.dieAfter(Infinity);
     const usesApp = ["create", "edit", "snooze", "done", "delete", "open"].includes(given.kind);
-    const cutShort = (usesApp || given.kind === "press") && given.fuse !== Infinity && !rig.app;
+    const cutShort = (usesApp || ["press", "hangUp"].includes(given.kind)) && given.fuse !== Infinity && !rig.app;
     if (cutShort) interrupted = true;
-    else if (usesApp) [interrupted, hindered, blindSpell] = [false, false, false];
+    else if (usesApp) [interrupted, hindered] = [false, false];
+    if (cutShort || given.kind === "reboot") muffled.clear();
+    inFront = !!rig.app && (inFront || usesApp || given.kind === "takeCall");
     // A death between showing an alert and recording it errs towards showing it again.
     for (const row of cutShort ? await rig.rows() : []) promiseOf(keyOf(row.id, row.dueAt)).excuses++;
-    await observe();
+    await observe(given.kind === "wait" && inFront && inCall());
   }
 
   const ending = [
+    { kind: "hangUp", fuse: Infinity },
     { kind: "open", fuse: Infinity },
     { kind: "permission", name: "notifications", granted: true },
     { kind: "permission", name: "exactAlarms", granted: true },

@@ -1,7 +1,8 @@
 import { expect, test, vi } from "vitest";
 
 import { SCENARIOS, START } from "../../native/call-events";
-import { expectAsInTable, memoryStorage, runSimulated, simulatedPhone } from "../../native/support/simulated-run";
+import { expectAsInTable, runSimulated, simulatedPhone } from "../../native/support/simulated-run";
+import { memoryStorage } from "../../support/handset";
 
 const NUMBER = "+12025550199";
 

@@ -73,6 +73,7 @@ private fun obey(verb: String, fields: List<String?>) {
     "answer" -> board.answer(first)
     "decline" -> board.decline(first, second)
     "hangUp" -> board.hangUp(first)
+    "dropParticipant" -> board.dropParticipant(first)
     "setHeld" -> board.setHeld(first, second.toBoolean())
     "swap" -> board.swap(first)
     "merge" -> board.merge(first)

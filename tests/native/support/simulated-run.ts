@@ -2,17 +2,9 @@ import { expect } from "vitest";
 
 import { createHandset } from "@/preview/handset";
 import { createSimulatedTelecom } from "@/preview/telecom";
+import { memoryStorage } from "@/tests/support/handset";
 
 import { CONTACTS, START, type Step } from "../call-events";
-
-export function memoryStorage() {
-  const items = new Map<string, string>();
-  return {
-    getItem: (key) => items.get(key) ?? null,
-    setItem: items.set.bind(items),
-    removeItem: items.delete.bind(items),
-  };
-}
 
 /** A phone whose clock stands still. Passing the same storage again is a reload. */
 export function simulatedPhone(storage = memoryStorage()) {
