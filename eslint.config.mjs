@@ -12,7 +12,7 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 const extractorZone = {
   target: "./lib/!(action-items)/**",
   from: "./lib/action-items",
-  except: ["engine", "facts", "wording", "types"].map((name) => `./${name}.ts`),
+  except: ["engine", "facts", "claims", "wording", "types"].map((name) => `./${name}.ts`),
   message: "The rest of the extractor is private. See docs/action-items.md.",
 };
 

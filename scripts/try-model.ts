@@ -4,6 +4,7 @@ import { text as readAll } from "node:stream/consumers";
 
 import type { fetch as expoFetch } from "expo/fetch";
 
+import { faithfulPart } from "@/lib/summary/faithful";
 import { serverRules } from "@/lib/summary/server";
 import { createHttpsSummaryServices } from "@/lib/summary/summary.device";
 import { supportedItems } from "@/lib/summary/support";
@@ -20,7 +21,7 @@ async function main() {
     process.env.SUMMARY_KEY ?? null,
   );
   const lines = (await readAll(process.stdin)).split("\n").filter((line) => line.trim());
-  const totals = { valid: 0, invalid: 0, unanswered: 0, items: 0, kept: 0 };
+  const totals = { valid: 0, invalid: 0, unanswered: 0, items: 0, kept: 0, corrected: 0 };
 
   for (const line of lines) {
     const { text } = JSON.parse(line) as { text: string };
@@ -37,16 +38,21 @@ async function main() {
     });
     if (!reply) continue;
     const kept = supportedItems(reply.actionItems, { text, templates: [], createdAt: new Date() }, null);
-    console.log(JSON.stringify({ text, ...reply, kept: kept.map(({ title }) => title) }));
+    const { summary, takeaways } = faithfulPart(reply, request);
+    console.log(
+      JSON.stringify({ text, ...reply, shown: { summary, takeaways }, kept: kept.map(({ title }) => title) }),
+    );
+    totals.corrected += Number(summary !== reply.summary || takeaways.length < reply.takeaways.length);
     totals.valid++;
     totals.items += reply.actionItems.length;
     totals.kept += kept.length;
   }
-  const { valid, invalid, unanswered, items, kept } = totals;
+  const { valid, invalid, unanswered, items, kept, corrected } = totals;
   console.log(
     `${lines.length} notes: ${valid} valid replies, ${invalid} invalid, ${unanswered} timed out or unreached`,
   );
   console.log(`items dropped: ${items - kept} of ${items}`);
+  console.log(`replies with a sentence or takeaway left out: ${corrected} of ${valid}`);
 }
 
 main().catch((error: Error) => {

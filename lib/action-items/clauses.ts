@@ -41,7 +41,8 @@ export function readClauses(note: string): ReadClause[] {
       if (!isEnglish) clauses.push({ ...clause, action: null, role: "statement" });
       else {
         const [from, placed] = place(text, clauses, clause);
-        clauses.splice(from, Infinity, placed);
+        clauses.length = from;
+        clauses.push(placed);
       }
     }
   }

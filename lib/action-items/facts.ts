@@ -24,7 +24,7 @@ function runsBetween(clauses: ReadClause[], isAction: (clause: ReadClause) => bo
     if (isAction(clause)) runs.push([]);
     else runs.at(-1)?.push(clause);
   }
-  return runs.filter((run) => run.some(({ role }) => role === "statement" || role === "fragment"));
+  return runs.filter((run) => run.some(({ role }) => role === "statement" || role === "fragment" || role === "report"));
 }
 
 /** What a note says apart from its action items, a line for each fact. Another language's sentences stay as written. */

@@ -1,6 +1,7 @@
 import type { Action } from "./intent/action";
 import type { Carry } from "./intent/types";
-import { readClause, type Reading } from "./reading";
+import { readClause, type Reading, type Timing } from "./reading";
+import { withSharedVerb } from "./shared-verb";
 import type { Piece } from "./text/pieces";
 
 export interface ReadClause extends Piece, Reading {
@@ -15,9 +16,10 @@ const MOST_REREADS = 4;
 
 /** The offset of its due is from the start of the note. */
 export function readPiece(text: string, { start, end, joint }: Piece, carry: Carry): ReadClause {
-  const { action, role, lends, due, isListEnd } = readClause(text.slice(start, end), carry);
+  // Spreading the reading would add half to the cost of a keystroke.
+  const { action, role, lends, due, isListEnd, offersDay, isDeferred } = readClause(text.slice(start, end), carry);
   const placed = due && { when: due.when, offset: due.offset + start };
-  return { start, end, joint, carry, rereads: 0, action, role, lends, isListEnd, due: placed };
+  return { start, end, joint, carry, rereads: 0, action, role, lends, isListEnd, offersDay, isDeferred, due: placed };
 }
 
 /** Whether `next` only finishes the open action: its time, a correction, or the rest of a list. */
@@ -26,6 +28,8 @@ function continues({ action, due }: ReadClause, next: ReadClause, isAdjacent: bo
   if (next.role === "correction") return due !== null;
   if (next.role === "time") return !due || (isAdjacent && inSentence) || !(due.when.clock || next.due?.when.day);
   if (!inSentence || !action) return false;
+  if (next.isDeferred && next.action?.kind === action.kind && next.action.topic.length === 0)
+    return !(due?.when.day && next.due?.when.day);
   const mayBeListed = !due && next.role === "fragment";
   if (!next.action) return mayBeListed && next.joint !== "none" && next.due !== null && next.isListEnd;
   if (next.action.implied)
@@ -44,7 +48,7 @@ function repeats(first: ReadClause, second: ReadClause): boolean {
   if (a.implied && a.owner === "them" && b.kind === "followup" && namesNothing) return true;
   if (a.owner !== b.owner || (first.due && second.due && !a.implied)) return false;
   if (b.standsIn || a.kind !== b.kind) return b.standsIn;
-  if (a.implied) return namesNothing || b.topic.some((word) => a.topic.includes(word));
+  if (a.implied) return namesNothing || b.isSequel || b.topic.some((word) => a.topic.includes(word));
   return a.kind !== "todo" && namesNothing && (a.owner === "me" || second.joint !== "stop");
 }
 
@@ -63,8 +67,34 @@ function merge(previous: ReadClause, next: ReadClause, action: Action): Pick<Rea
   const lead = previous.role === "time" ? previous.due : null;
   return {
     action: isFuller ? { ...earlier, implied: action.implied } : action,
-    due: lead && next.due ? { ...lead, when: { ...lead.when, ...next.due.when } } : (next.due ?? previous.due),
+    due:
+      lead && next.due
+        ? { ...lead, when: { ...lead.when, ...next.due.when } }
+        : (next.due ?? lookedBackTo(previous.due, action)),
   };
+}
+
+/** A timed piece with no verb of its own repeats the timed action before it, on the same day unless it names one. */
+function sharingVerb(text: string, { action, due }: ReadClause, next: ReadClause): ReadClause | null {
+  if (!action || action.implied || !due || !next.due || next.role !== "fragment" || next.joint === "stop") return null;
+  const title =
+    next.action?.implied === false ? null : withSharedVerb(action, text.slice(next.start, next.end), next.joint);
+  return title ? { ...next, action: { ...action, title }, due: onDayOf(due, next.due) } : null;
+}
+
+/** A time with no day takes the day of another. */
+function onDayOf(dated: Timing, due: Timing): Timing {
+  const { day } = dated.when;
+  return !day || due.when.day || due.when.minutesAhead ? due : { ...dated, when: { ...due.when, day } };
+}
+
+/** The time that "then" or "the day before" points back to. */
+function lookedBackTo(due: Timing | null, { looksBack }: Action): Timing | null {
+  const day = due?.when.day;
+  if (looksBack !== "day before") return due;
+  return day
+    ? { ...due, when: { day: (today, locale) => Math.max(today, (day(today, locale) ?? NaN) - 1) || null } }
+    : null;
 }
 
 /** The last action, if only a few fragments of its sentence follow it. */
@@ -91,12 +121,21 @@ export function place(text: string, clauses: ReadClause[], next: ReadClause): Pl
   const isHeading = next.role === "time" && next.joint === "stop" && /^\s*:/.test(text.slice(next.end, next.end + 2));
   if (open && fits(open) && !isHeading && continues(open, next, open === previous)) {
     const whole = readPiece(text, { ...open, end: next.end }, open.carry);
-    return [openAt, { ...whole, action: whole.action ?? open.action, rereads: open.rereads + 1 }];
+    return [
+      openAt,
+      { ...whole, action: (next.isDeferred ? null : whole.action) ?? open.action, rereads: open.rereads + 1 },
+    ];
   }
+  const shared = sharingVerb(text, previous, next);
+  if (shared) return [last + 1, shared];
   const isSameLine = !text.slice(previous.end, next.start).includes("\n");
-  if (previous.action && next.role === "withdrawal" && isSameLine)
+  const isRecord = next.role === "report" && previous.action?.mayBeRecord && !previous.due;
+  if (previous.action && (next.role === "withdrawal" || isRecord) && isSameLine)
     return [last, { ...previous, end: next.end, action: null, role: "statement" }];
   const { action } = next;
+  // "Back Monday, ring after 2" is due on Monday.
+  if (action && next.due && previous.due && previous.offersDay)
+    next = { ...next, due: onDayOf(previous.due, next.due) };
   const { start, joint } = previous;
   if (action && fits(previous)) {
     if (leadsInto(previous, next)) return [last, { ...next, start, joint, ...merge(previous, next, action) }];
@@ -104,5 +143,5 @@ export function place(text: string, clauses: ReadClause[], next: ReadClause): Pl
     if (!previous.action && action.kind === "todo" && action.isSequel && isSameLine)
       return [last, { ...next, start, joint }];
   }
-  return [last + 1, action?.looksBack && !next.due ? { ...next, due: previous.due } : next];
+  return [last + 1, action?.looksBack && !next.due ? { ...next, due: lookedBackTo(previous.due, action) } : next];
 }

@@ -3,14 +3,16 @@ import { actionOf, type Action } from "./intent/action";
 import { readCommand } from "./intent/command";
 import { readCommitment } from "./intent/commitment";
 import { readImplied } from "./intent/implied";
-import { lendingOf, roleOf, type Lending, type Role } from "./intent/role";
+import { isQuoted, lendingOf, roleOf, type Lending, type Role } from "./intent/role";
 import type { Carry, Phrase } from "./intent/types";
-import { ADVERBS, OPENERS } from "./lexicon/grammar";
+import { ADVERBS, NEGATIONS, OPENERS } from "./lexicon/grammar";
 import { LINK } from "./lexicon/links";
 import { countWords, lineOf, plainAt, readWords, TICK, type Word } from "./text/words";
 import { chooseDue, saysWhen, type DueWords } from "./time/choose";
 import { findTimePhrases, without } from "./time/phrases";
 import { writeTitle } from "./title";
+
+export type Timing = Pick<DueWords, "when" | "offset">;
 
 /** All that can be told from a clause's words alone, so it can be cached. */
 export interface Reading {
@@ -18,7 +20,11 @@ export interface Reading {
   role: Role;
   /** It could close a list that the clause before began: "fittings and flux by Friday". */
   isListEnd: boolean;
-  due: Pick<DueWords, "when" | "offset"> | null;
+  /** It says when someone can be reached, or when a thing is due: "back Monday". */
+  offersDay: boolean;
+  /** It is worded as a ban: "don't call until Monday". */
+  isDeferred: boolean;
+  due: Timing | null;
   lends: Lending;
 }
 
@@ -29,8 +35,26 @@ function leadOf(words: Word[], at = 0): number {
   return skipped ? leadOf(words, at + skipped) : at;
 }
 
+/** "Don't call until Monday" is read as "call Monday". */
+function withoutDeferral(words: Word[]): Word[] {
+  const not = words.findIndex(({ plain }) => NEGATIONS.has(plain) || plain === "hold");
+  if (not < 0) return words;
+  const from = not - Number(plainAt(words, not - 1) === "do");
+  const ban = LINK.deferral.exec(lineOf(words, from))?.[0];
+  if (!ban) return words;
+  const limit = findTimePhrases(words).find((time) => time.from > not && saysWhen(time.when));
+  const lead = limit && plainAt(words, limit.from);
+  const isDeferred = lead === "until" || (lead === "before" && limit?.when.day);
+  // A contraction such as "won't" shows in its first word.
+  const kept = words
+    .slice(0, from)
+    .map((word) => (word.start === words[from]?.start ? { ...word, shown: word.plain } : word));
+  return isDeferred ? [...kept, ...words.slice(from + countWords(ban))] : words;
+}
+
 function read(text: string, carry: Carry): Reading {
-  const all = readWords(text);
+  const typed = readWords(text);
+  const all = withoutDeferral(typed);
   const phrases = findTimePhrases(all);
   const times = phrases.filter((phrase) => !phrase.isTopic);
   const words = without(all, times);
@@ -45,11 +69,22 @@ function read(text: string, carry: Carry): Reading {
   };
   const role = roleOf(phrase);
   const mayAct = (role === "statement" || role === "fragment") && !all.some((word) => word.plain === TICK);
-  const intent = mayAct ? (readCommand(phrase) ?? readCommitment(phrase) ?? readImplied(phrase)) : null;
+  const intent =
+    mayAct && !isQuoted(phrase) ? (readCommand(phrase) ?? readCommitment(phrase) ?? readImplied(phrase)) : null;
   const verb = intent && words[intent.verb];
   const due = chooseDue(all, phrases, verb ? all.indexOf(verb) : all.length);
   const isListEnd = phrase.hasDeadline || words.some((word) => word.plain === "and");
-  const reading = { action: null, role, isListEnd, due, lends: lendingOf(phrase, intent) };
+  const offersDay =
+    (!intent || intent.implied === true) && due !== null && LINK.offersDay.test(lineOf(all, 0, due.phrases[0]?.anchor));
+  const reading = {
+    action: null,
+    role,
+    isListEnd,
+    offersDay,
+    isDeferred: all !== typed,
+    due,
+    lends: lendingOf(phrase, intent),
+  };
   if (!intent) return reading;
 
   const firstInTitle = words[intent.titleFrom];

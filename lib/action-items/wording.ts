@@ -5,11 +5,9 @@ import { DOUBTFUL_SHORTHAND, FOREIGN_WORDS, VARIANTS } from "./lexicon/spellings
 import { foldCharacters } from "./text/fold";
 import { spellingOf } from "./text/spelling";
 import { isPastForm, verbClassOf } from "./text/word-classes";
-import { lineOf, plainAt, readWords, TICK, type Word } from "./text/words";
+import { lineOf, plainAt, TICK, wordsOf, type Word } from "./text/words";
 import { findTimePhrases, without } from "./time/phrases";
 import { writeTitle } from "./title";
-
-const wordsOf = (text: string) => readWords(foldCharacters(text));
 
 /** Another script, or enough common words of another language. */
 export function isForeign(text: string): boolean {
@@ -76,3 +74,6 @@ export function isClosed(clause: string): boolean {
       (isPastForm(plain) && !WORDING.stillOpen.has(plain) && !DETERMINERS.has(plainAt(words, at - 1))),
   );
 }
+
+/** Whether a clause leaves a job with the other party: "the photos are on her side". */
+export const isTheirPart = (clause: string) => WORDING.theirPart.test(plainTextOf(clause));

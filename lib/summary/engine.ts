@@ -1,7 +1,7 @@
 import { addSeconds } from "date-fns/addSeconds";
 import { and, eq, min } from "drizzle-orm";
 
-import { summaries, type Summary } from "@/drizzle/schema";
+import { summaries, type Note, type Summary } from "@/drizzle/schema";
 import type { EngineContext } from "@/lib/context";
 import { forgetDeletion } from "@/lib/database/deletions";
 import type { Queries } from "@/lib/database/types";
@@ -10,10 +10,12 @@ import { createQueue } from "@/lib/queue";
 import type { SettingsStore } from "@/lib/settings/store";
 import { foldText } from "@/lib/text/fold";
 
+import { faithfulPart } from "./faithful";
 import { noteOfCall, readRequest } from "./request";
 import { hasConsent, originOf } from "./server";
+import { writeSummary } from "./summary.local";
 import { supportedItems } from "./support";
-import { Unreachable, type SummaryServer, type SummaryService } from "./types";
+import { Unreachable, type SummaryReply, type SummaryRequest, type SummaryServer, type SummaryService } from "./types";
 
 export const NEEDS_CONSENT = "Turn on AI summaries in Settings";
 const STOPPED = "AI summaries were turned off or changed before this one was written.";
@@ -30,6 +32,26 @@ interface SummaryNeeds extends Pick<EngineContext, "db" | "now"> {
 }
 
 const isPending = () => eq(summaries.status, "pending");
+
+/** What is stored of a reply. If none of a model's summary is true to the note, the phone's own stands in. */
+function resultOf(
+  reply: SummaryReply,
+  request: SummaryRequest,
+  note: Note,
+  server: SummaryServer | null,
+): Partial<Summary> {
+  const checked = server ? faithfulPart(reply, request) : reply;
+  const { summary, takeaways } = checked.summary ? checked : writeSummary(request);
+  return {
+    status: "done",
+    summary,
+    takeaways,
+    actionItems: supportedItems(reply.actionItems, note, request.contactName),
+    searchText: foldText([summary, ...takeaways].join(" ")),
+    model: server && checked.summary ? server.model : null,
+    cause: null,
+  };
+}
 
 export async function readSummary(db: Queries, callId: string): Promise<Summary | null> {
   return (await db.select().from(summaries).where(eq(summaries.callId, callId)).get()) ?? null;
@@ -64,15 +86,7 @@ export function createSummaryEngine({ db, now, settings, server, serviceFor, isO
 
     const { request, note } = read;
     const outcome = await service.summarise(request, signal).then(
-      ({ summary, takeaways, actionItems }): Partial<Summary> => ({
-        status: "done",
-        summary,
-        takeaways,
-        actionItems: supportedItems(actionItems, note, request.contactName),
-        searchText: foldText([summary, ...takeaways].join(" ")),
-        model: target?.model ?? null,
-        cause: null,
-      }),
+      (reply) => resultOf(reply, request, note, target),
       (error: unknown): Partial<Summary> =>
         error instanceof Unreachable
           ? tryLater(row, error.message)

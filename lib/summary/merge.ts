@@ -1,16 +1,13 @@
 import type { SupportedItem } from "@/drizzle/schema";
 import { findActionItems, findDue, splitClauses } from "@/lib/action-items/engine";
 import type { NoteContext } from "@/lib/action-items/types";
-import { withoutTime } from "@/lib/action-items/wording";
+import { isTheirPart, withoutTime } from "@/lib/action-items/wording";
 import type { NoteItem } from "@/lib/notes/items";
-
-const THEIR_PART =
-  /^(?:he|she|they)(?:['’]ll| will| (?:can|promised|offered|agreed to)|(?:['’]s|['’]re| is| are) (?:on|going to))\b|\b(?:his|her|their) (?:side|end|job)\b/i;
 
 /** The title is read as a note would be. The clause has the last word on whose job it is, since a model tends to give orders. */
 function readTitle(title: string, source: string, context: NoteContext): Pick<NoteItem, "kind" | "owner" | "title"> {
   const [{ kind, owner } = { kind: "todo", owner: "me" } as const] = findActionItems(title, context);
-  const isTheirs = owner === "me" && THEIR_PART.test(source);
+  const isTheirs = owner === "me" && isTheirPart(source);
   return { title: withoutTime(title), kind: isTheirs ? "followup" : kind, owner: isTheirs ? "them" : owner };
 }
 

@@ -47,7 +47,7 @@ function nextSteps(items: Step[]): string[] {
   return [`Next: ${[...named, ...more].join("; ")}`];
 }
 
-function write(request: SummaryRequest): SummaryReply {
+export function writeSummary(request: SummaryRequest): SummaryReply {
   const { noteText, templateKeys } = request;
   // Only the words of each item are used, so the time that they are read against does not matter.
   const written = findActionItems(noteText, { locale: "en", writtenAt: () => new Date(0) });
@@ -73,7 +73,7 @@ export function createLocalSummaryService(mode: () => SummaryMode = () => "worki
       if (mode() === "unreachable") throw new Unreachable("The summary service could not be reached.");
       if (mode() === "refusing") throw new Refusal("The summary service refused the request.");
       if (mode() === "slow") await new Promise((resolve) => setTimeout(resolve, SLOW_MS));
-      return write(request);
+      return writeSummary(request);
     },
   };
 }

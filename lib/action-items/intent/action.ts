@@ -21,8 +21,10 @@ export interface Action {
   isSequel: boolean;
   /** It only stands for the action before: "do it today". */
   standsIn: boolean;
-  /** It is due "then", at a time that the clause before gave. */
-  looksBack: boolean;
+  /** It is due by a time that the clause before gave. */
+  looksBack: "then" | "day before" | null;
+  /** It could name the call just made: "catch up with Jo". */
+  mayBeRecord: boolean;
 }
 
 export function actionOf(words: Word[], intent: Intent, title: string): Action {
@@ -44,6 +46,7 @@ export function actionOf(words: Word[], intent: Intent, title: string): Action {
     isPurpose: LINK.purpose.test(line),
     isSequel: (namesNothing && !LINK.moving.has(verb)) || LINK.sequel.test(line),
     standsIn: LINK.standIn.test(line),
-    looksBack: LINK.looksBack.test(line),
+    looksBack: LINK.dayBefore.test(line) ? "day before" : LINK.looksBack.test(line) ? "then" : null,
+    mayBeRecord: intent.titleFrom === 0 && LINK.records.test(line),
   };
 }

@@ -1,4 +1,5 @@
 import { COMMAND } from "../lexicon/commands";
+import { CUT } from "../lexicon/cuts";
 import {
   DETERMINERS,
   OBJECT_PRONOUNS,
@@ -9,6 +10,7 @@ import {
   WRITER_AS_OBJECT,
 } from "../lexicon/grammar";
 import { DELIVERABLES, NOUN_FOLLOWERS, ROLES } from "../lexicon/nouns";
+import { ARRANGEMENT } from "../lexicon/promises";
 import { STATEMENT_TAKERS, STATEMENT_VERBS, UNCHANGING_VERBS } from "../lexicon/verbs";
 import { isPastForm, mayBeVerb, verbClassOf } from "../text/word-classes";
 import { isNamed, lineOf, plainAt } from "../text/words";
@@ -27,7 +29,11 @@ function unknownVerbCommands({ words, lead, timed }: Phrase, verb: string, next:
 }
 
 /** Signs that a known verb is a noun here: "order is late", "check for $50". */
-function isNoun({ words, lead }: Phrase, verb: string, next: string): boolean {
+function isNoun({ words, lead, timed }: Phrase, verb: string, next: string): boolean {
+  const line = lineOf(words, lead, lead + 7);
+  if (COMMAND.compounds.test(line) || (DELIVERABLES.has(verb) && ARRANGEMENT.arriving.has(next))) return true;
+  const takesOutcome = isObject(next) || STATEMENT_TAKERS.has(verb) || COMMAND.takePastForm.has(verb);
+  if (!timed && !takesOutcome && COMMAND.outcome.test(line) && !CUT.sureCommands.test(line)) return true;
   if (STATEMENT_VERBS.has(next) && !isNamed(words, lead + 1)) return true;
   if (isPastForm(next) && !COMMAND.takePastForm.has(verb) && hasPredicate(words.slice(0, lead + 3), lead)) return true;
   if (verb === "check")
@@ -53,7 +59,7 @@ function doubtfulVerbCommands({ words, lead, timed, mentionsPast }: Phrase, verb
   if (timed) return true;
   if (!next) return COMMAND.completeAlone.has(verb);
   const rest = lineOf(words, lead + 1);
-  if (COMMAND.contactNouns.has(verb) && COMMAND.afterContactNoun.test(rest)) return false;
+  if ((COMMAND.contactNouns.has(verb) ? COMMAND.afterContactNoun : COMMAND.labelledNumber).test(rest)) return false;
   return COMMAND.takeAmount.has(verb) || !COMMAND.bareAmount.test(rest);
 }
 
@@ -69,7 +75,7 @@ function readsAsCommand(phrase: Phrase): boolean {
   const verbClass = verbClassOf(verb);
   const line = lineOf(words, lead, lead + 5);
   if (carry === "their promise" && verbClass && WRITER_AS_OBJECT.has(next)) return true;
-  if (COMMAND.callStraightBack.test(line)) return true;
+  if (COMMAND.sure.test(line)) return true;
   if (carry === "statement" || (COMMAND.idioms.test(line) && !(timed && verb === "drop"))) return false;
   if (UNCHANGING_VERBS.has(verb) && isUnchangedPast(phrase)) return false;
   if (COMMAND.anotherTry.test(line)) return timed;

@@ -69,7 +69,7 @@ function readWantedThing({ words, lead, hasDeadline }: Phrase, line: string): In
 }
 
 /** "Quote to Jo by Friday", "site visit Tuesday 10am". */
-function readVerbless({ words, lead, timed, hasDeadline, isDue }: Phrase, line: string): Intent | null {
+function readVerbless({ words, lead, timed, hasDeadline, isDue, carry }: Phrase, line: string): Intent | null {
   const rest = words.slice(lead);
   const first = plainAt(words, lead);
   if (!timed || !first || VERBLESS.notFirst.has(first)) return null;
@@ -78,9 +78,11 @@ function readVerbless({ words, lead, timed, hasDeadline, isDue }: Phrase, line: 
     return null;
   const item = { ...TODO, verb: lead, titleFrom: lead, implied: true };
   if (VERBLESS.plannedCall.test(line)) return { ...item, kind: "callback" };
+  if (VERBLESS.retry.test(line)) return { ...item, kind: "callback", titleLead: "Call" };
   const isDeliverable = hasAny(rest, DELIVERABLES);
   if (isDue) return isDeliverable && !hasAny(rest, MONEY) ? { ...item, faint: true } : null;
-  if (isDeliverable && VERBLESS.incoming.test(line)) return { ...item, ...THEIRS };
+  const isTheirAnswer = carry === "their subject" && VERBLESS.answers.has(first);
+  if (isTheirAnswer || (isDeliverable && VERBLESS.incoming.test(line))) return { ...item, ...THEIRS };
   if (isDeliverable && (hasDeadline || VERBLESS.outgoing.test(line))) return item;
   if (hasDeadline && rest.length <= 6 && !VERBLESS.whereabouts.test(line)) return item;
   const isAppointment = hasAny(rest.slice(0, 2), APPOINTMENTS) && !VERBLESS.notBeforeAppointment.has(first);

@@ -36,5 +36,5 @@ export function isWriters({ words, carry }: Phrase, { force, marker, verb, subje
   const isPerson = ({ plain }: Word) => OTHER_PEOPLE.has(plain) && (plain !== "them" || kind === "callback");
   if (kind === "followup" || plainAt(words, verb) === "try" || words.slice(verb + 1, verb + 4).some(isPerson))
     return true;
-  return (carry === "nothing" || carry === "past") && plainAt(words, subjectAt) !== "says";
+  return !carry.startsWith("their") && carry !== "statement" && plainAt(words, subjectAt) !== "says";
 }

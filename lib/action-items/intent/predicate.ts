@@ -29,7 +29,7 @@ export function hasPredicate(words: Word[], subject: number): boolean {
     if (PREPOSITIONS.has(plain) && !/\d/.test(before) && !PREPOSITIONS.has(plainAt(words, subject + 1))) return false;
     if (isNamed(words, at) || DETERMINERS.has(before) || PREPOSITIONS.has(before)) continue;
     if (isPredicate(words, at, subject)) return true;
-    if (plain === "too" || (plain === "not" && (at === subject + 1 || PARTICLES.has(before))))
+    if (plain === "too" || ((plain === "not" || plain === "still") && (at === subject + 1 || PARTICLES.has(before))))
       return next !== "" && !looksLikeTime(next);
   }
   return false;

@@ -1,3 +1,4 @@
+import { CUT } from "../lexicon/cuts";
 import { CORRECTIONS, NEGATIONS, OTHER_PARTY, SUBJECT_PRONOUNS, TIME_PADDING, WRITER } from "../lexicon/grammar";
 import { LINK } from "../lexicon/links";
 import { STATEMENT_VERBS } from "../lexicon/verbs";
@@ -6,13 +7,15 @@ import { hasAny, lineOf, plainAt, type Word } from "../text/words";
 import type { Carry, Intent, Phrase } from "./types";
 
 /** What a clause with no action does for its neighbours. */
-export type Role = "time" | "correction" | "condition" | "withdrawal" | "fragment" | "statement";
+export type Role = "time" | "correction" | "condition" | "withdrawal" | "report" | "fragment" | "statement";
 
 /** What a clause lends to a piece joined on by "and", and to one that follows a pause. */
 export type Lending = Record<"and" | "pause", Carry>;
 
 export function roleOf({ words, lead, timed }: Phrase): Role {
-  if (!timed && LINK.withdrawal.test(lineOf(words))) return "withdrawal";
+  const opening = timed ? "" : lineOf(words, 0, 9);
+  if (LINK.withdrawal.test(opening)) return "withdrawal";
+  if (LINK.report.test(opening)) return "report";
   const isPadding = ({ plain }: Word) => TIME_PADDING.has(plain) || CORRECTIONS.has(plain);
   if (hasAny(words, CORRECTIONS) && words.every((word) => isPadding(word) || /^[\d:.]+$/.test(word.plain)))
     return "correction";
@@ -24,9 +27,20 @@ export function roleOf({ words, lead, timed }: Phrase): Role {
     : "fragment";
 }
 
-export function lendingOf({ words, lead }: Phrase, intent: Intent | null): Lending {
+/** Advice that was given, or a recording's words, are no orders for the writer. */
+export function isQuoted({ words, lead, timed, carry }: Phrase): boolean {
+  if (timed) return false;
+  const line = lineOf(words, lead, lead + 6);
+  return (
+    LINK.quotation.test(line) || (carry === "quotation" && !LINK.ownPlan.test(line) && !CUT.sureCommands.test(line))
+  );
+}
+
+export function lendingOf(phrase: Phrase, intent: Intent | null): Lending {
+  const { words, lead } = phrase;
   if (intent?.owner === "them" && !intent.implied) return { and: "their promise", pause: "their subject" };
   if (intent) return { and: "nothing", pause: "nothing" };
+  if (isQuoted(phrase)) return { and: "quotation", pause: "quotation" };
   const line = lineOf(words, lead, lead + 8);
   const first = plainAt(words, lead);
   const second = plainAt(words, lead + 1);

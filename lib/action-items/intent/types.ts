@@ -11,6 +11,8 @@ export type Carry =
   | "their subject"
   /** "They buy and sell vans": a bare verb is part of a statement. */
   | "statement"
+  /** "Advised: rest, take aspirin": a command is for someone else. */
+  | "quotation"
   /** "Rang and set it up": a verb that could be in the past is. */
   | "past";
 

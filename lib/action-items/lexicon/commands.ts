@@ -3,7 +3,7 @@ import { CALL, CALL_OR_RING, PHONING_FORMS } from "./verbs";
 import { anyOf, holding, opening, wordSet } from "./word-list";
 
 const AMOUNT = "[£$€#]?[\\d.,]+k?";
-const ANOTHER_TRY = "(1|another|last|final) (more|last)? (try|attempt)";
+const ANOTHER_TRY = "(1|another|last|final) (more|last)? (try|attempt|go)";
 
 /** Cues for whether a clause that opens with a verb is a command. */
 export const COMMAND = {
@@ -16,10 +16,24 @@ export const COMMAND = {
     hold (off|fire|music|time), stop (calling|ringing|chasing), open (to|until|late|from|on|\\d\\S*|\\w+days|weekends)
     open $, cut (off|out) $, cut (off|out) (mid\\S*|half\\S*|after), read ${THEM}, clear (that|on|about), call (me|us)
     come to think, mind you, hang on, get this, give or take, back $, back (to|in|on|at|from), work (is|from)
-    run (of|down), check engine light, _ (kept|stopped|started) \\w+ing, (drop|cut|change) in _{1,2} since
-    chase (bank|card|account|mortgage)
+    run (of|down), check engine light, _ (kept|stopped|started) \\w+ing, (drop|cut) in _{1,2} since
+    chase (bank|card|account|mortgage), let it slide, see how (it goes|things go) $, take it or leave, (tell|give) me
+    _ got, change in, look (good|fine|great), keep up the, get well, _ (through)? only $, _ on (its|the) way, _ under warranty
+    _ (up|in|back)? not (needed|necessary|required), _ _{0,2} (kept \\w+ing|not working)
   `),
-  callStraightBack: opening(`${CALL} (right|straight) back`),
+  /** Nouns that open with a verb. */
+  compounds: opening(`
+    pay (rise|day|as you go|slip|grade), buy to let, supply and fit (\\d\\S*|[£$€]_)
+    make and model, meet and greet, go (ahead|live) (given|went|date), set (menu|price), open day
+    return (flight|customer|trip|journey|ticket), print run, close call, clean bill, book (keeper|club), call waiting
+    phone line, ring (doorbell|road), take away, record (month|year|week), ask price, check up (all|clear|fine|went)
+    (sign|move|check|sell|use|drop|pick|cut) (on|in|out|by|off|up) (date|time|desk|bonus|point|fee)
+  `),
+  /** An ending that says how a thing turned out. */
+  outcome: opening(`
+    _{2,4} (agreed|given|passed|included|withdrawn|declined|denied|resolved|all clear) $, _ _ed \\w+ly $
+  `),
+  sure: opening(`${CALL} (right|straight) back, block number $`),
   anotherTry: opening(ANOTHER_TRY),
   haveAGo: opening("have another (go|try), have a (look|word|chat|go)"),
   /** They show that "put" or "set" is in the past. */
@@ -34,10 +48,11 @@ export const COMMAND = {
   contactNouns: wordSet("call phone email text message query visit request update"),
   afterContactNoun: opening("with\\w*, about, off $, only, \\d+ min\\w*"),
   bareAmount: opening(`${AMOUNT} $, ${AMOUNT} (plus|and|inc\\S*|ex\\S*|per|for|a)`),
+  labelledNumber: opening("_ (code|number|no|ref|id) (is)? #?\\d\\S*"),
   takeAmount: wordSet("refund transfer charge invoice", CALL_OR_RING),
   /** Commands with nothing after them, and verbs that are none. */
   completeAlone: wordSet("invoice reply rebook check", CALL_OR_RING),
-  emptyAlone: wordSet("go see look get take make agree"),
+  emptyAlone: wordSet("go see look get take make agree speak talk"),
   /** A past form may follow these: "get signed copy". */
   takePastForm: wordSet("get keep make"),
   /** With a time, these are verbs even before a word such as "log" or "history". */
@@ -53,7 +68,7 @@ export const COMMAND = {
 /** Cues for whether words say something about a subject. */
 export const PREDICATE = {
   ends: wordSet("and about ,", SUBORDINATORS, SUBJECT_PRONOUNS),
-  alsoNouns: wordSet("will costs works"),
+  alsoNouns: wordSet("will costs works am"),
   /** One of these after a past form shows that it describes no noun. */
   followers: wordSet("well twice badly", SMALL_WORDS, STATES, CONNECTORS),
   stillOpen: wordSet("needed required requested discussed promised"),
@@ -68,7 +83,8 @@ export const KIND = {
     (call|ring|phone|dial) in (on|\\d\\S*), give _{1,4} (an?|another) _{0,1} (call|ring|bell|buzz|tinkle|shout|try)
     give it (another|1 more) go, (return|make|do|owe) _{0,3} call, (check|recheck|prep|review|update|debrief) call
     retry, try (and|to)? (${CALL}|${anyOf(PHONING_FORMS)}|reach|get hold|catch), have another go, (have)? ${ANOTHER_TRY}
-    (get|be|jump|hop) (back)? on (the phone|a call), get hold of, get back to ${THEM} $
+    (get|be|jump|hop) (back)? on (the phone|a call), get (hold of|onto), (bother|disturb) ${THEM}
+    get back to ${THEM} $
     (speak|talk) $, (speak|talk) (again|(to|with) ${THEM})
     (follow up|chase|check in) (call|_{0,4} (by phone|with a call|on the phone))
   `),

@@ -22,6 +22,7 @@ export const WORD = {
   notSurnames: wordSet("he she they we the it need no not if also"),
   /** Typed hard against a time, as in "at3" and "mid-morning". */
   gluedToTime: wordSet("mid at by half"),
+  offset: opening("\\d\\d? ?(d|days?|h|hrs?|hours?|w|wks?|weeks?|mins?|minutes|months?)"),
   beforeHour: wordSet("a an half the next per"),
   beforeEvening: wordSet("this tomorrow"),
 };

@@ -47,6 +47,10 @@ export const VERBLESS = {
   /** "Revised quote" is a thing. */
   describingForms: wordSet("revised updated signed amended written completed"),
   plannedCall: opening("!(missed|good|great|nice|long|spam|cold) _{1,2} call(?= $| with )"),
+  /** "Mobile after 5" and "again tomorrow" are calls to make. */
+  retry: opening("(his|her|their)? (mobile|landline|cell) (instead)? $, again $"),
+  /** After news of the other party, these are what they owe. */
+  answers: wordSet("answer decision response"),
   incoming: holding("_ (from|coming|to follow|to me|to us)"),
   outgoing: holding("_ (to|for|out|over)"),
   /** "Home by 6" says where someone is. */

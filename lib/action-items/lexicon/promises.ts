@@ -87,7 +87,7 @@ export const ASSIGNMENT = {
   /** "Happy to wait" assigns nothing. */
   notAssignees: wordSet(`
     ready able unable free easy hard willing reluctant need how time calls nothing tends refuses no ok up chance reason
-    asks hopes decides right permission consent happy keen
+    asks hopes decides right permission consent happy keen buy
   `),
   /** "Quote to follow" is no job to do. */
   awaited: wordSet("follow come go"),

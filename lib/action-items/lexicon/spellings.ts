@@ -18,6 +18,10 @@ export const SHORTHAND = meaningsOf({
   back: "bk bck",
   because: "bc b/c cos coz cuz",
   before: "b4 bef",
+  by: "nlt",
+  through: "thru",
+  again: "agn",
+  phone: "ph",
   until: "til till 'til untill",
   please: "pls plz pse",
   next: "nxt",
@@ -118,7 +122,7 @@ export const VARIANTS = meaningsOf({
 
 /** Outside an action, these are as likely to be a name, a unit or a word of their own. */
 export const DOUBTFUL_SHORTHAND = wordSet(`
-  n w cal eve aft hr cos til till n/a mos nd inv docs bc fu fup f-up flwup followup follow-up checkin check-in callback call-back
+  n w ph cal eve aft hr cos til till n/a mos nd inv docs bc fu fup f-up flwup followup follow-up checkin check-in callback call-back
 `);
 
 /** Typed with this capital, these are people and not shorthand. */

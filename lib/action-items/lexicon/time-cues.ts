@@ -9,20 +9,21 @@ import {
   SUBJECT_PRONOUNS,
   SUBORDINATORS,
 } from "./grammar";
+import { APPOINTMENTS } from "./nouns";
 import { CALL_OR_RING, STATEMENT_VERBS } from "./verbs";
 import { holding, opening, wordSet } from "./word-list";
 
 const LIMITS = wordSet("by before after around until than");
 
 /** Words that a time may follow with no preposition: "call back 3pm". */
-const CALL_WORDS = wordSet("back again up", CALL_OR_RING, OTHER_PEOPLE);
+const CALL_WORDS = wordSet("back again up try retry", CALL_OR_RING, OTHER_PEOPLE);
 
 /** Cues for whether a number or a word is a time. */
 export const TIME = {
   /** A quick test for where a time phrase may start, besides at a time word or a number. */
   firstWords: wordSet(
     `in within at on between from this next last end early mid middle late start beginning half quarter a an the close
-    w/c give couple few coming right straight as month-end`,
+    w/c wc th tu give couple few coming right straight as month-end`,
     LIMITS,
     DOUBTFUL_MONTHS,
   ),
@@ -33,9 +34,13 @@ export const TIME = {
   partLeads: wordSet("by at before around until"),
   callWords: CALL_WORDS,
   offsetLeads: wordSet("chase recheck review recall", CALL_WORDS),
-  dateLeads: wordSet("in chase", CALL_WORDS),
+  dateLeads: wordSet("in chase appointment", CALL_WORDS, APPOINTMENTS),
   /** Any offset in a clause that opens with one of these is its due time: "chase Jo 2 wks". */
   offsetVerbs: wordSet("follow chase", CALL_OR_RING),
+  /** A number after one of these is its label: "call flat 4 tomorrow". */
+  numbered: wordSet(
+    "flat unit room ward apt suite ext extension line option no number site plot bay branch store table",
+  ),
   /** They may stand between two parts of one time. */
   gaps: wordSet(", - about say approx"),
   dayAfterClock: wordSet("tomorrow tonight this sharp", DOUBTFUL_WEEKDAYS),
@@ -64,7 +69,7 @@ export const TIME = {
 /** Cues for joining time phrases, and for picking the one that is due. */
 export const DUE = {
   leadIn: holding(`
-    ((no later than|not before|not until|on or before|some ?time|any ?time|due|by|on|at|before|after|around|approx|until|between|for|over(?= (the )?$)|early|late|just|ideally|maybe|say|w/c|week of|at about|the) )+$
+    ((no later than|not before|not until|on or before|some ?time|any ?time|due|by|on|at|before|after|around|approx|until|between|for|over(?= (the )?$)|early|late|just|ideally|maybe|say|w/?c|week of|at about|the) )+$
   `),
   trailer: opening("sharp, at the latest, latest, or so, ish, on the dot, onwards, instead"),
   bridges: wordSet(", - at on by around about before after between from the of say early just sometime anytime"),

@@ -1,4 +1,4 @@
-import { OTHER_TIME_WORDS, WEEKDAYS } from "../lexicon/calendar";
+import { DOUBTFUL_MONTHS, OTHER_TIME_WORDS, WEEKDAYS } from "../lexicon/calendar";
 import { WORD } from "../lexicon/cuts";
 import { SUBJECT_PRONOUNS } from "../lexicon/grammar";
 import {
@@ -76,6 +76,7 @@ export function gluedAt(typed: string): number {
   const isTime =
     OTHER_TIME_WORDS.has(head) ||
     WEEKDAYS.includes(head) ||
+    (DOUBTFUL_MONTHS.includes(head) && /\d/.test(separator)) ||
     WORD.gluedToTime.has(head) ||
     /^\d/.test(head) ||
     (head === "in" && separator !== "-");

@@ -1,6 +1,10 @@
 import { WORD } from "../lexicon/cuts";
+import { PREPOSITIONS } from "../lexicon/grammar";
+import { DELIVERABLES } from "../lexicon/nouns";
 import { SHORT_NAMES, SPOKEN_TENS } from "../lexicon/spellings";
+import { PLAIN_VERBS } from "../lexicon/verbs";
 import { meaningsOf } from "../lexicon/word-list";
+import { foldCharacters } from "./fold";
 import { gluedAt, ordinal, spellingOf } from "./spelling";
 
 export interface Word {
@@ -84,12 +88,22 @@ function joinSpokenNumber(words: Word[], text: string): void {
   words.splice(-2, 2, { ...tens, plain, shown: text.slice(tens.start, unit.end), end: unit.end });
 }
 
-function isFirstName(words: Word[], at: number): boolean {
-  const plain = plainAt(words, at);
-  if (!WORD.namesLikeVerbs.has(plain)) return false;
-  return (
-    WORD.afterName.has(plainAt(words, at + 1)) || (plain === "will" && WORD.beforeName.has(plainAt(words, at - 1)))
-  );
+/** What a word stands for among its neighbours, if not itself: "ask Will", "Jo 2 confirm", "+2d", "quote -> Jo". */
+function meantAs(words: Word[], at: number): string | null {
+  const { plain, shown, named, end } = words[at] as Word;
+  if (!named && shown !== "2" && plain !== "and" && plain !== PAUSE) return null;
+  const before = plainAt(words, at - 1);
+  const next = plainAt(words, at + 1);
+  if (named && WORD.namesLikeVerbs.has(plain))
+    return WORD.afterName.has(next) || (plain === "will" && WORD.beforeName.has(before)) ? "someone" : null;
+  if (shown === "2")
+    return PLAIN_VERBS.has(next) && before && !PREPOSITIONS.has(before) && !/day$|^to[mn]|^[\d,]/.test(before)
+      ? "to"
+      : null;
+  if (plain === "and")
+    return words[at + 1]?.start === end && WORD.offset.test(lineOf(words, at + 1, at + 3)) ? "in" : null;
+  if (plain !== PAUSE || !/^(?:-+>|→)$/.test(shown) || !isNamed(words, at + 1)) return null;
+  return DELIVERABLES.has(before) || /^[A-Z]{2,4}$/.test(words[at - 1]?.shown ?? "") ? "to" : null;
 }
 
 /** Takes text that has been through `foldCharacters`. */
@@ -100,5 +114,10 @@ export function readWords(text: string): Word[] {
     addWord(words, token[0], token.index);
     if (plainAt(words, words.length - 1) < ":") joinSpokenNumber(words, text);
   }
-  return words.map((word, at) => (word.named && isFirstName(words, at) ? { ...word, plain: "someone" } : word));
+  return words.map((word, at) => {
+    const plain = meantAs(words, at);
+    return plain ? { ...word, plain, shown: word.named ? word.shown : plain } : word;
+  });
 }
+
+export const wordsOf = (typed: string) => readWords(foldCharacters(typed));

@@ -1,6 +1,7 @@
 import { PLACES, ZONES } from "../lexicon/calendar";
-import { CORRECTIONS } from "../lexicon/grammar";
+import { CORRECTIONS, PREPOSITIONS } from "../lexicon/grammar";
 import { TIME } from "../lexicon/time-cues";
+import { CALL_OR_RING } from "../lexicon/verbs";
 import { looksLikeTime } from "../text/word-classes";
 import { hasAny, lineOf, plainAt } from "../text/words";
 import { COUNT, countOf } from "./day-rules";
@@ -11,7 +12,7 @@ const HOUR = "[01]?\\d|2[0-3]";
 const MINUTES = "[0-5]\\d";
 const HALF_DAY = "[ap]m";
 
-function clockAt(hourText: string, minute: number, halfDay?: string): When | null {
+export function clockAt(hourText: string, minute: number, halfDay?: string): When | null {
   const hour = Number(hourText);
   if (!halfDay || hour > 12) return { clock: { hour, minute, certain: hour >= 12 || hourText.startsWith("0") } };
   return { clock: { hour: (hour % 12) + (halfDay.startsWith("p") ? 12 : 0), minute, certain: true } };
@@ -26,6 +27,8 @@ function isBareTime(around: Surroundings, isShapedLikeTime: boolean): boolean {
   if (!standsAlone(around) || concernsPrice(around)) return false;
   const beforeDay = around.after.endsWith("day") || TIME.dayAfterClock.has(around.after);
   if (around.followsTime || TIME.sureClockLeads.has(around.before) || isCorrection(around)) return true;
+  const isCall = CALL_OR_RING.has(plainAt(around.words, 0)) && !TIME.numbered.has(around.before);
+  if (isCall && beforeDay && !PREPOSITIONS.has(around.before)) return true;
   if (isShapedLikeTime) return beforeDay || TIME.callWords.has(around.before);
   return (
     (TIME.callWords.has(around.before) && (beforeDay || around.before === "back")) ||
@@ -69,7 +72,7 @@ export const CLOCK_RULES: TimeRule[] = [
   {
     pattern: `(in |within |after |give (?:it|him|her|them) )?(?:about |around |another |like |the next )?(${COUNT})(?:(?:-| - | or | to )\\d+)?( and a half)? ?(hours?|hrs?|h|minutes?|mins?|m)( and a half| ?(?:and )?\\d\\d(?: ?m(?:in(?:ute)?s?)?)?)?( time| from now| or so)?`,
     read: ([lead, count, half, unit = "", rest, tail], around) => {
-      if (!lead && !tail?.includes("now") && !(TIME.callWords.has(around.before) && standsAlone(around))) return null;
+      if (!lead && !tail?.includes("now") && !(TIME.offsetLeads.has(around.before) && standsAlone(around))) return null;
       const extra = half || rest?.includes("half") ? 30 : Number(/\d+/.exec(rest ?? "")?.[0] ?? 0);
       return { minutesAhead: Math.round(countOf(count) * (unit.startsWith("h") ? 60 : 1) + extra) };
     },

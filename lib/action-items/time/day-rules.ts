@@ -100,7 +100,8 @@ function weekday([lead, name = "", week]: Groups, around: Surroundings): When | 
 function partOfDay([lead, part = ""]: Groups, around: Surroundings): When | null {
   const { before } = around;
   if (lead === undefined && !around.followsTime && !TIME.partLeads.has(before)) {
-    if (TIME.partsLikeWords.has(part) && !(part.endsWith("m") && TIME.callWords.has(before))) return null;
+    const isLed = TIME.callWords.has(before) && (part.endsWith("m") || !around.after);
+    if (TIME.partsLikeWords.has(part) && !isLed && !(part.startsWith("co") && looksLikeTime(around.after))) return null;
     if (TIME.partsLikeDescribers.has(part) && (before === "good" || !standsAlone(around))) return null;
   }
   const when = { partHour: Number(PART_HOURS.get(part)) };
@@ -135,6 +136,10 @@ export const DAY_RULES: TimeRule[] = [
     pattern: `before (tomorrow|${WEEKDAY})'s(?: [a-z]+)?`,
     read: ([name], around) => (name === "tomorrow" ? inDays(1) : weekday(["before", name], around)),
   },
+  {
+    pattern: "(t[hu])(?= \\d| [ap]m | $)",
+    read: ([name], around) => (TIME.offsetLeads.has(around.before) ? weekday([undefined, name], around) : null),
+  },
   { pattern: "(?:the )?week after next", read: () => inDays(14) },
   {
     pattern: `(?:the )?(${EDGE}) (?:of )?(?:the )?(this |next )?week`,
@@ -149,14 +154,18 @@ export const DAY_RULES: TimeRule[] = [
     pattern: "eow|this week|(?:by|before) the weekend|later in the week",
     read: () => ({ day: (today) => onOrAfter(today, FRIDAY) }),
   },
+  { pattern: "fortnight", read: (_, around) => offset([undefined, "1", "fortnight"], around) },
   { pattern: "next week", read: () => ({ ...inDays(7), nextWeek: true }) },
   { pattern: "after the weekend", read: () => ({ day: (today) => onOrAfter(today + 1, MONDAY) }) },
   {
-    pattern: "(this|next|the) weekend",
-    read: ([which]) => ({
-      day: (today) =>
-        which === "next" ? inNextWeek(today, SATURDAY) : Math.max(today, onOrAfter(today - 1, SATURDAY)),
-    }),
+    pattern: "(?:(this|next|the) )?weekend",
+    read: ([which], { before, after }) =>
+      which || (TIME.callWords.has(before) && !after)
+        ? {
+            day: (today) =>
+              which === "next" ? inNextWeek(today, SATURDAY) : Math.max(today, onOrAfter(today - 1, SATURDAY)),
+          }
+        : null,
   },
   {
     pattern: `(?:the )?(${EDGE}) (?:of )?(?:the )?(?:(this |next )?month|(${MONTH})(?! \\d))`,
@@ -170,6 +179,10 @@ export const DAY_RULES: TimeRule[] = [
     }),
   },
   { pattern: "eom|month end|month-end|this month", read: () => ({ day: (today) => inMonthAhead(today, 0, 31) }) },
+  {
+    pattern: "eoq|(?:the )?end of (?:the )?quarter",
+    read: () => ({ day: (today) => inMonthAhead(today, monthsUntil(today, 11) % 3, 31) }),
+  },
   { pattern: "eoy|year end|(?:the )?end of (?:the )?year", read: () => onDate("31 december") },
   { pattern: "next (month|year)", read: ([unit = ""]) => offsetBy(1, unit) },
   {
@@ -185,9 +198,10 @@ export const DAY_RULES: TimeRule[] = [
     read: ([month = "", date = "", year], around) => namedDate(date, month, year, around),
   },
   {
-    pattern: `(?:in|next) (${MONTH})(?! \\d)`,
-    read: ([month], around) =>
-      standsAlone(around)
+    pattern: `(in |next )?(${MONTH})(?! \\d)`,
+    read: ([lead, month = ""], around) =>
+      standsAlone(around) &&
+      (lead || ((around.before === "up" || around.before === "back") && !TIME.monthsLikeNames.has(month)))
         ? { day: (today) => inMonthAhead(today, monthsUntil(today, indexIn(MONTHS, month)) || 12, 1) }
         : null,
   },
@@ -195,7 +209,7 @@ export const DAY_RULES: TimeRule[] = [
   { pattern: "(\\d\\d?([/.-])\\d\\d?\\2(?:20)?\\d\\d)", read: ([text = ""]) => onDate(text.replace(/[.-]/g, "/")) },
   { pattern: "(\\d\\d?/\\d\\d?)", read: ([text = ""], around) => numericDate(text, around) },
   {
-    pattern: `(the |w/c )?(${ORDINAL})( of (?:the |this )?month| (?:of )?next month)?`,
+    pattern: `(the |w/?c )?(${ORDINAL})( of (?:the |this )?month| (?:of )?next month)?`,
     read: dayOfMonth,
   },
   {

@@ -255,3 +255,18 @@ test("a reply from before a restore writes nothing, and the queue goes on afterw
   });
   expect(await drained()).toMatchObject({ status: "done", summary: "The second reply." });
 });
+
+test("what a model made up is not stored, and the phone writes the summary if nothing is left", async () => {
+  const { model, summarise } = await afterCall();
+  model.answer = replyWith({ summary: "Money is short. She can pay $900.", takeaways: ["Due Friday", "Due Monday"] });
+  expect(await summarise()).toMatchObject({ model: "small", summary: "Money is short.", takeaways: ["Due Friday"] });
+
+  model.answer = replyWith({ summary: "She can pay $900." });
+  expect(await summarise()).toMatchObject({
+    status: "done",
+    model: null,
+    summary: "Mara Quill called you (2 minutes). Budget is tight. Next: send revised quote Friday.",
+    actionItems: [{ title: "Send the revised quote" }],
+    searchText: expect.not.stringContaining("900"),
+  });
+});
