@@ -7,6 +7,7 @@ const interFiles = Object.entries(INTER_WEIGHTS).map(([weight, name]) => ({
   path: `./node_modules/@expo-google-fonts/inter/${weight}${name}/Inter_${weight}${name}.ttf`,
   weight: Number(weight),
 }));
+const ICON_FILE = "./node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialIcons.ttf";
 
 const config: ExpoConfig = {
   name: "Call Manager",
@@ -41,7 +42,7 @@ const config: ExpoConfig = {
     ["expo-build-properties", { android: { minSdkVersion: 30 } }],
     "./plugins/with-nothing-leaving",
     "./plugins/with-loopback-http",
-    ["expo-font", { android: { fonts: [{ fontFamily: "Inter", fontDefinitions: interFiles }] } }],
+    ["expo-font", { android: { fonts: [{ fontFamily: "Inter", fontDefinitions: interFiles }, ICON_FILE] } }],
     [
       "expo-splash-screen",
       { image: "./assets/icon.png", imageWidth: 120, backgroundColor: "#F8FAFF", dark: { backgroundColor: "#0D0F14" } },

@@ -1,10 +1,12 @@
-import MaterialIcons from "@expo/vector-icons/MaterialIcons";
-import { View } from "react-native";
+import GLYPHS from "@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialIcons.json";
+import { Text, View } from "react-native";
 
 import type { Tone } from "@/constants/palette";
 import { useNeutrals, useTone } from "@/hooks/use-theme";
 
-export type IconName = keyof typeof MaterialIcons.glyphMap;
+export type IconName = keyof typeof GLYPHS;
+
+const FACE = { fontFamily: "MaterialIcons", includeFontPadding: false };
 
 interface IconProps {
   name: IconName;
@@ -14,14 +16,29 @@ interface IconProps {
   color?: string;
 }
 
-/** Decoration only: the control around it carries the name. */
+/**
+ * Decoration only: the control around it carries the name.
+ * The font is built in, because the library's own component draws nothing until it has loaded one.
+ */
 export function Icon({ name, size = 22, tone, color }: IconProps) {
   const { muted } = useNeutrals();
   const { ink } = useTone(tone ?? "slate");
   return (
-    <View aria-hidden style={{ width: size, height: size }}>
-      <MaterialIcons name={name} size={size} color={color ?? (tone ? ink : muted)} />
-    </View>
+    <Text
+      aria-hidden
+      selectable={false}
+      allowFontScaling={false}
+      style={{
+        ...FACE,
+        width: size,
+        height: size,
+        fontSize: size,
+        lineHeight: size,
+        color: color ?? (tone ? ink : muted),
+      }}
+    >
+      {String.fromCodePoint(GLYPHS[name])}
+    </Text>
   );
 }
 
