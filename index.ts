@@ -4,11 +4,12 @@ import "./runtime/sync-task";
 
 import { AppRegistry } from "react-native";
 
-import { AppRoot } from "@/components/app-root";
 import { CallRoot } from "@/components/call/call-root";
+import { AppRoot } from "@/components/start/app-root";
 import { receiveReminders } from "@/runtime/reminder-entry";
+import { reminderEngine } from "@/runtime/reminders";
 
-receiveReminders();
+receiveReminders(async () => reminderEngine);
 
 // Metro's inline requires load each root when Android first asks for it, so a ringing call never pays for the router.
 AppRegistry.registerComponent("call", () => CallRoot);

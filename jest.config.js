@@ -7,7 +7,13 @@ module.exports = {
   testTimeout: 240_000,
   maxWorkers: 1,
   verbose: false,
-  fakeTimers: { enableGlobally: true, advanceTimers: true, now: Date.parse("2027-03-03T12:00:00") },
+  // React's scheduler runs on setImmediate, and would drop any update made between two steps of a fake one.
+  fakeTimers: {
+    enableGlobally: true,
+    advanceTimers: true,
+    doNotFake: ["setImmediate"],
+    now: Date.parse("2027-03-03T12:00:00"),
+  },
   setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/tests/android/setup.ts"],
   moduleNameMapper: {
     // Jest's resolver misreads the wildcards in chrono-node's exports.

@@ -4,10 +4,9 @@ import { useEffect } from "react";
 import { CallChrome } from "@/components/calls/call-chrome";
 import { PostCallWarmUp } from "@/components/post-call/post-call-warm-up";
 import { RootProviders } from "@/components/root-providers";
+import { useReportDrawn } from "@/components/start/app-root";
 import { screenLayout } from "@/components/ui/screen-boundary";
-import { useKeypadIsUp } from "@/hooks/use-keypad-is-up";
 import { useRequestedScreen } from "@/hooks/use-requested-screen";
-import { useSettingsLoaded } from "@/hooks/use-settings";
 import { useNeutrals, useSystemScheme } from "@/hooks/use-theme";
 import { startApp } from "@/runtime/start";
 
@@ -16,22 +15,24 @@ export const unstable_settings = { anchor: "(tabs)" };
 
 function Screens() {
   const { page } = useNeutrals();
-  const keypadIsUp = useKeypadIsUp();
-  useEffect(() => void (keypadIsUp && startApp()), [keypadIsUp]);
+  useEffect(() => void startApp(), []);
   useRequestedScreen();
+  useReportDrawn();
   return (
     <CallChrome>
       <Stack
         screenLayout={screenLayout}
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }}
       />
-      {keypadIsUp && <PostCallWarmUp />}
+      <PostCallWarmUp />
     </CallChrome>
   );
 }
 
 export default function RootLayout() {
-  const scheme = useSystemScheme();
-  const ready = useSettingsLoaded();
-  return <RootProviders scheme={scheme}>{ready && <Screens />}</RootProviders>;
+  return (
+    <RootProviders scheme={useSystemScheme()}>
+      <Screens />
+    </RootProviders>
+  );
 }

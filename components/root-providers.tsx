@@ -16,7 +16,7 @@ interface RootProps {
   children: ReactNode;
 }
 
-/** What both React roots stand on. It needs a SafeAreaProvider above it, which the router brings to the app's root. */
+/** What both React roots stand on. It needs a SafeAreaRoot above it. */
 export function RootProviders({ scheme, isCallRoot, children }: RootProps) {
   return (
     <GestureHandlerRootView>

@@ -1,4 +1,4 @@
-import type { SummaryMode } from "@/lib/summary/summary.local";
+import type { SummaryMode } from "@/lib/summary/types";
 
 import type { PermissionName } from "./permissions";
 import {

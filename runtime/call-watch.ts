@@ -1,5 +1,6 @@
 import { callEngine, callPlacer } from "./calls";
-import { clearEntry, takeDialIntent } from "./dialer";
+import { takeDialIntent } from "./dialer";
+import { clearEntry } from "./keypad-entry";
 import { liveCalls } from "./live-calls";
 import { requestedScreen, requestScreen } from "./navigation";
 import { isInForeground, onForeground } from "./phone/foreground";

@@ -1,37 +1,14 @@
-import { getStringAsync } from "expo-clipboard";
-import { createStore } from "zustand/vanilla";
-
 import { readLastDialled } from "@/lib/calls/records";
-import { fromPaste, fromText, holdOf, withKey } from "@/lib/dialer/entry";
+import { fromText, holdOf } from "@/lib/dialer/entry";
 import { toDialString } from "@/lib/numbers/engine";
 
 import { callPlacer, placeCall } from "./calls";
 import { contactEngine } from "./contacts";
 import { db } from "./context";
+import { changeEntry, clearEntry, entered, keypadEntry, typeKey } from "./keypad-entry";
 import { requestScreen } from "./navigation";
 import { telecom } from "./phone/telecom";
-import { showFailure, showToast } from "./toast";
-
-/** What the Dialer's keypad holds. It is kept outside React, so that a key redraws only what shows it. */
-export const keypadEntry = createStore(() => ({ digits: "", emptySlot: null as number | null }));
-
-const entered = () => keypadEntry.getState().digits;
-
-/** A change that is refused is explained, and leaves the entry as it was. */
-export function changeEntry(change: (digits: string) => string): void {
-  try {
-    keypadEntry.setState({ digits: change(entered()) });
-  } catch (error) {
-    showFailure(error);
-  }
-}
-
-export const typeKey = (key: string) => changeEntry((digits) => withKey(digits, key));
-export const clearEntry = () => changeEntry(() => "");
-
-export async function pasteEntry(): Promise<void> {
-  keypadEntry.setState({ digits: fromPaste(await getStringAsync()) });
-}
+import { showToast } from "./toast";
 
 /** The entry stays if the call does not go out. */
 export async function dialFromKeypad(number: string): Promise<void> {

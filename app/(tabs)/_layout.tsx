@@ -1,12 +1,10 @@
 import { Tabs } from "expo-router";
-import { useEffect, useState } from "react";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Onboarding } from "@/components/onboarding/onboarding";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { screenLayout } from "@/components/ui/screen-boundary";
+import { useTabBarStyle } from "@/components/ui/tab-screen";
 import { Text } from "@/components/ui/text";
-import { useKeypadIsUp } from "@/hooks/use-keypad-is-up";
 import { useSetting } from "@/hooks/use-settings";
 import { useOverdueCallbackCount } from "@/hooks/use-tasks";
 import { useNeutrals, useTone } from "@/hooks/use-theme";
@@ -36,40 +34,29 @@ function tab(title: string, icon: IconName, overdue = 0) {
   };
 }
 
-/** Counts apart from the tabs, so that they draw before the database code has loaded. */
-function OverdueWatch({ onCount }: { onCount: (count: number) => void }) {
-  const count = useOverdueCallbackCount();
-  useEffect(() => onCount(count), [count, onCount]);
-  return null;
-}
-
 export default function TabsLayout() {
-  const { surface, line, muted } = useNeutrals();
+  const { muted } = useNeutrals();
   const primary = useTone("primary");
-  const [overdue, setOverdue] = useState(0);
-  const keypadIsUp = useKeypadIsUp();
-  const insets = useSafeAreaInsets();
+  const tabBarStyle = useTabBarStyle();
+  const overdue = useOverdueCallbackCount();
   const onboarded = useSetting("onboarded");
   if (!onboarded) return <Onboarding />;
   return (
-    <>
-      {keypadIsUp && <OverdueWatch onCount={setOverdue} />}
-      <Tabs
-        screenLayout={screenLayout}
-        screenOptions={{
-          headerShown: false,
-          tabBarLabelPosition: "below-icon",
-          tabBarActiveTintColor: primary.ink,
-          tabBarInactiveTintColor: muted,
-          tabBarStyle: { height: 56 + insets.bottom, backgroundColor: surface, borderColor: line },
-        }}
-      >
-        <Tabs.Screen name="index" options={tab("Dialer", "dialpad")} />
-        <Tabs.Screen name="recents" options={tab("Recents", "history")} />
-        <Tabs.Screen name="contacts" options={tab("Contacts", "people")} />
-        <Tabs.Screen name="tasks" options={tab("Tasks", "task-alt", overdue)} />
-        <Tabs.Screen name="settings" options={tab("Settings", "settings")} />
-      </Tabs>
-    </>
+    <Tabs
+      screenLayout={screenLayout}
+      screenOptions={{
+        headerShown: false,
+        tabBarLabelPosition: "below-icon",
+        tabBarActiveTintColor: primary.ink,
+        tabBarInactiveTintColor: muted,
+        tabBarStyle,
+      }}
+    >
+      <Tabs.Screen name="index" options={tab("Dialer", "dialpad")} />
+      <Tabs.Screen name="recents" options={tab("Recents", "history")} />
+      <Tabs.Screen name="contacts" options={tab("Contacts", "people")} />
+      <Tabs.Screen name="tasks" options={tab("Tasks", "task-alt", overdue)} />
+      <Tabs.Screen name="settings" options={tab("Settings", "settings")} />
+    </Tabs>
   );
 }

@@ -1,5 +1,5 @@
 import { ContactList } from "@/components/contacts/contact-list";
-import { TabScreen } from "@/components/ui/screen";
+import { TabScreen } from "@/components/ui/tab-screen";
 import { EmptyState, Loaded, LoadingState } from "@/components/ui/states";
 import { useDirectory, useMirrorStatus } from "@/hooks/use-contacts";
 import { useContactsPrompt } from "@/hooks/use-contacts-prompt";

@@ -1,36 +1,29 @@
 import { View } from "react-native";
 
-import { DialActions } from "@/components/dialer/dial-actions";
-import { Keypad } from "@/components/dialer/keypad";
+import { DialPad } from "@/components/dialer/dial-pad";
 import { NextCallLabels } from "@/components/dialer/next-call-labels";
-import { NumberDisplay } from "@/components/dialer/number-display";
 import { SimSwitch } from "@/components/dialer/sim-switch";
 import { SpeedDialOffer } from "@/components/dialer/speed-dial-offer";
 import { Suggestions } from "@/components/dialer/suggestions";
 import { ErrorGuard } from "@/components/ui/error-guard";
-import { TabScreen } from "@/components/ui/screen";
-import { useKeypadIsUp } from "@/hooks/use-keypad-is-up";
-import { holdKey, typeKey } from "@/runtime/dialer";
-import { showFailure } from "@/runtime/toast";
+import { TabScreen } from "@/components/ui/tab-screen";
+import { callEntry, holdKey } from "@/runtime/dialer";
 
 /** Only the top part changes height, so nothing moves under the thumb. What reads the database is guarded apart. */
 export default function DialerTab() {
-  const keypadIsUp = useKeypadIsUp();
   return (
     <TabScreen title="Dialer" actions={<SimSwitch />}>
       <View className="flex-1">
-        <ErrorGuard fallback={null}>{keypadIsUp && <Suggestions />}</ErrorGuard>
+        <ErrorGuard fallback={null}>
+          <Suggestions />
+        </ErrorGuard>
       </View>
       <View className="h-12">
-        <ErrorGuard fallback={null}>{keypadIsUp && <NextCallLabels />}</ErrorGuard>
+        <ErrorGuard fallback={null}>
+          <NextCallLabels />
+        </ErrorGuard>
       </View>
-      <NumberDisplay />
-      <Keypad
-        keyClassName="border border-line bg-surface"
-        onKey={typeKey}
-        onHold={(key) => holdKey(key).catch(showFailure)}
-      />
-      <DialActions />
+      <DialPad onCall={callEntry} onHold={holdKey} />
       <SpeedDialOffer />
     </TabScreen>
   );

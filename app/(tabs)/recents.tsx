@@ -4,7 +4,7 @@ import { ContactsPrompt } from "@/components/contacts/contacts-prompt";
 import { WriteUpQueue } from "@/components/notes/write-up-queue";
 import { RecentsList } from "@/components/recents/recents-list";
 import { IconButton } from "@/components/ui/button";
-import { TabScreen } from "@/components/ui/screen";
+import { TabScreen } from "@/components/ui/tab-screen";
 import { useNumbersOnly } from "@/hooks/use-contacts";
 
 export default function RecentsTab() {

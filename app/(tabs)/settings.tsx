@@ -5,7 +5,8 @@ import { EraseOption } from "@/components/settings/erase-option";
 import { VibrationOptions } from "@/components/settings/vibration-options";
 import { AutomaticSwitch, ConsentSwitch } from "@/components/summary/summary-switches";
 import { OptionGroup, OptionLink } from "@/components/ui/options";
-import { ScrollBody, TabScreen } from "@/components/ui/screen";
+import { ScrollBody } from "@/components/ui/screen";
+import { TabScreen } from "@/components/ui/tab-screen";
 import { useSetting } from "@/hooks/use-settings";
 
 const open = (path: string) => () => router.navigate(path);

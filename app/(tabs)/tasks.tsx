@@ -6,7 +6,7 @@ import { TaskCalendar } from "@/components/tasks/task-calendar";
 import { TaskFilters } from "@/components/tasks/task-filters";
 import { TaskList } from "@/components/tasks/task-list";
 import { IconButton } from "@/components/ui/button";
-import { TabScreen } from "@/components/ui/screen";
+import { TabScreen } from "@/components/ui/tab-screen";
 import type { TaskFilter } from "@/lib/tasks/agenda";
 
 export default function TasksTab() {

@@ -1,10 +1,11 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { useEffect, useLayoutEffect } from "react";
 import { View } from "react-native";
-import { SafeAreaProvider, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RootProviders } from "@/components/root-providers";
 import { ErrorGuard } from "@/components/ui/error-guard";
+import { SafeAreaRoot } from "@/components/ui/safe-area";
 import { CALL_NAVY, PALETTE } from "@/constants/palette";
 import { useLiveCalls } from "@/hooks/use-live-calls";
 import { byUrgency } from "@/lib/calls/lines";
@@ -45,10 +46,10 @@ function CallScreen() {
 /** The second React root. It has no router, so the lock screen exposes nothing but the call. */
 export function CallRoot() {
   return (
-    <SafeAreaProvider>
+    <SafeAreaRoot>
       <RootProviders scheme="dark" isCallRoot>
         <CallScreen />
       </RootProviders>
-    </SafeAreaProvider>
+    </SafeAreaRoot>
   );
 }

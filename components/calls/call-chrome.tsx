@@ -6,7 +6,6 @@ import { useStore } from "zustand";
 
 import { ErrorGuard } from "@/components/ui/error-guard";
 import { Sheet } from "@/components/ui/sheet";
-import { useKeypadIsUp } from "@/hooks/use-keypad-is-up";
 import { useSetting } from "@/hooks/use-settings";
 import { TopOffset } from "@/hooks/use-top-offset";
 import { byUrgency } from "@/lib/calls/lines";
@@ -50,7 +49,6 @@ export function CallChrome({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const call = useStore(liveCalls, (snapshot) => (snapshot.callScreenShowing ? null : byUrgency(snapshot.calls)[0]));
   const handedOff = useSetting("handedOffNumber");
-  const keypadIsUp = useKeypadIsUp();
   const [barHeight, setBarHeight] = useState(0);
   return (
     <>
@@ -66,7 +64,7 @@ export function CallChrome({ children }: { children: ReactNode }) {
       <SafeAreaInsetsContext value={call || handedOff ? { ...insets, top: 0 } : insets}>
         <TopOffset value={barHeight}>{children}</TopOffset>
       </SafeAreaInsetsContext>
-      {keypadIsUp && <SimSheet />}
+      <SimSheet />
       <RouteWatch />
     </>
   );

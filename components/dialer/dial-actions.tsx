@@ -2,8 +2,8 @@ import { Pressable, View } from "react-native";
 
 import { IconButton } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
-import { callEntry, changeEntry, clearEntry, pasteEntry } from "@/runtime/dialer";
 import { vibrateKey } from "@/runtime/haptics";
+import { changeEntry, clearEntry, pasteEntry } from "@/runtime/keypad-entry";
 import { showFailure } from "@/runtime/toast";
 
 import { useKeySize } from "./keypad";
@@ -14,7 +14,7 @@ function backspace() {
 }
 
 /** The row under the keypad: Paste, Call and Backspace. */
-export function DialActions() {
+export function DialActions({ onCall }: { onCall: () => void }) {
   const size = Math.min(72, useKeySize() + 4);
   return (
     <View className="flex-row justify-center pt-1" style={{ paddingBottom: size - 48 }}>
@@ -32,7 +32,7 @@ export function DialActions() {
         tone="success"
         size={size}
         className="w-[100px]"
-        onPress={() => callEntry().catch(showFailure)}
+        onPress={onCall}
       />
       <Pressable
         role="button"

@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { Pressable, useWindowDimensions, View } from "react-native";
 
 import { cn } from "@/components/ui/cn";
@@ -18,6 +19,8 @@ const LETTERS: Record<string, string> = {
 };
 const HOLD_CAPTIONS: Record<string, string> = { 0: "+", "*": "PAUSE", "#": "WAIT" };
 const HOLD_HINTS: Record<string, string> = { 0: "plus", 1: "voicemail", "*": "a pause", "#": "a wait" };
+/** A thumb that slides off a key and back has pressed it once. The browser would also delay each press by 50 ms. */
+const AS_THE_THUMB_LANDS = { pressRetentionOffset: 1000, delayPressIn: 0 };
 
 /** The keys' width: 76 on a tall screen, and down to 52 on a short one. */
 export function useKeySize(): number {
@@ -26,8 +29,9 @@ export function useKeySize(): number {
 }
 
 interface KeypadProps {
+  /** Called as the thumb lands, as on Android's own keypad. */
   onKey: (key: string) => void;
-  /** With it, the keys also show what holding them does. */
+  /** Follows `onKey`. With it, the keys also show what holding them does. */
   onHold?: (key: string) => void;
   /** The keys' fill. */
   keyClassName: string;
@@ -35,17 +39,29 @@ interface KeypadProps {
 
 function Key({ symbol, size, onKey, onHold, keyClassName }: KeypadProps & { symbol: string; size: number }) {
   const caption = LETTERS[symbol] ?? (onHold && HOLD_CAPTIONS[symbol]);
-  const felt = (act: (key: string) => void) => () => {
+  const landed = useRef(false);
+
+  function feel(act: (key: string) => void, thumbIsDown: boolean) {
+    landed.current = thumbIsDown;
     act(symbol);
     vibrateKey();
-  };
+  }
+
+  // A screen reader's tap has no landing before it.
+  function release() {
+    if (landed.current) landed.current = false;
+    else feel(onKey, false);
+  }
+
   return (
     <Pressable
       role="button"
       aria-label={caption ? `${symbol} ${caption}` : symbol}
       accessibilityHint={onHold && `Hold for ${HOLD_HINTS[symbol] ?? "speed dial"}`}
-      onPress={felt(onKey)}
-      onLongPress={onHold && felt(onHold)}
+      {...AS_THE_THUMB_LANDS}
+      onPressIn={() => feel(onKey, true)}
+      onPress={release}
+      onLongPress={onHold && (() => feel(onHold, false))}
       className="w-[100px] select-none items-center py-1 active:opacity-50"
     >
       <View

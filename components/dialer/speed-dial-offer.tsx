@@ -6,7 +6,7 @@ import { ConfirmSheet } from "@/components/ui/sheet";
 import { useAction } from "@/hooks/use-action";
 import type { Party } from "@/lib/contacts/party";
 import { contactEngine } from "@/runtime/contacts";
-import { keypadEntry } from "@/runtime/dialer";
+import { keypadEntry } from "@/runtime/keypad-entry";
 import { showToast } from "@/runtime/toast";
 
 const close = () => keypadEntry.setState({ emptySlot: null });

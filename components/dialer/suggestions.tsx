@@ -13,7 +13,8 @@ import { useHomeRegion } from "@/hooks/use-region";
 import { describePhone } from "@/lib/contacts/phones";
 import type { KeypadMatch } from "@/lib/contacts/t9";
 import { contactEngine } from "@/runtime/contacts";
-import { dialFromKeypad, keypadEntry } from "@/runtime/dialer";
+import { dialFromKeypad } from "@/runtime/dialer";
+import { keypadEntry } from "@/runtime/keypad-entry";
 import { showFailure } from "@/runtime/toast";
 
 /** Long enough for the digit to be on screen before any matching starts. */

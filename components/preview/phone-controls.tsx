@@ -2,7 +2,7 @@ import { useStore } from "zustand";
 
 import { useFormats, useNow } from "@/hooks/use-time";
 import { DRIVE_MODES } from "@/lib/drive/types";
-import { SUMMARY_MODES } from "@/lib/summary/summary.local";
+import { SUMMARY_MODES } from "@/lib/summary/types";
 import { PERMISSION_NAMES, type PermissionName } from "@/preview/permissions";
 import { handset, simulatedDrive, simulatedReminders, summaryService } from "@/preview/phone";
 import { SAMPLE_CALLERS } from "@/preview/sample-contacts";

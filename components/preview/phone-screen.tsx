@@ -1,5 +1,6 @@
-import { AppRoot } from "@/components/app-root";
-import { CallRoot } from "@/components/call/call-root";
+import { AppRoot } from "@/components/start/app-root";
+import { loadRest } from "@/components/start/launch.web";
+import { useLoadedLater } from "@/hooks/use-loaded-later";
 
 import { HeadsUp } from "./heads-up";
 import { LockScreen } from "./lock-screen";
@@ -9,14 +10,17 @@ import { useCallReading, useLocked } from "./use-phone";
 export function PhoneScreen() {
   const callInFront = useCallReading((snapshot) => snapshot.callScreenShowing);
   const locked = useLocked();
+  const rest = useLoadedLater(loadRest);
   const covered = callInFront || locked;
   return (
     <main className="relative flex min-h-0 flex-1 flex-col">
-      <div className={`isolate flex min-h-0 flex-1 flex-col ${covered ? "invisible" : ""}`}>
+      <div className={`isolate flex min-h-0 flex-1 flex-col ${covered ? "[content-visibility:hidden]" : ""}`}>
         <AppRoot />
       </div>
       {covered && (
-        <div className="absolute inset-0 isolate flex flex-col">{callInFront ? <CallRoot /> : <LockScreen />}</div>
+        <div className="absolute inset-0 isolate flex flex-col">
+          {callInFront ? rest && <rest.CallRoot /> : <LockScreen />}
+        </div>
       )}
       {!locked && <HeadsUp />}
     </main>

@@ -7,36 +7,13 @@ import { useTopOffset } from "@/hooks/use-top-offset";
 
 import { IconButton } from "./button";
 import { cn } from "./cn";
+import type { ScreenProps } from "./tab-screen";
 import { Text } from "./text";
 
 /** A page opened by a link has nothing behind it, so Back leads to the tabs. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace("/");
-}
-
-interface ScreenProps {
-  title: string;
-  /** At the right of the header. */
-  actions?: ReactNode;
-  children: ReactNode;
-}
-
-/** One of the five tabs. Each leads to Search. */
-export function TabScreen({ title, actions, children }: ScreenProps) {
-  const insets = useSafeAreaInsets();
-  return (
-    <View className="flex-1 bg-page" style={{ paddingTop: insets.top }}>
-      <View className="min-h-14 flex-row items-center border-b border-line pl-5 pr-2">
-        <Text role="heading" variant="title" numberOfLines={1} className="flex-1">
-          {title}
-        </Text>
-        {actions}
-        <IconButton icon="search" label="Search" onPress={() => router.navigate("/search")} />
-      </View>
-      {children}
-    </View>
-  );
 }
 
 interface PageProps extends ScreenProps {

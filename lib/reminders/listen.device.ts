@@ -22,7 +22,7 @@ interface ListenerParts {
   telecom: Pick<TelecomModule, "addListener" | "getSnapshot">;
   now: () => Date;
   /** Called only once something happens, so that a ringing call does not wait for the database. */
-  loadEngine: () => ReminderEngine;
+  loadEngine: () => Promise<ReminderEngine>;
   onFailure: (error: unknown) => void;
 }
 
@@ -39,7 +39,7 @@ export function listenForReminders(parts: ListenerParts) {
     const alertId = notification.request.identifier;
     if (!isReminderId(alertId)) return;
     const action = BUTTONS.find((button) => button === actionIdentifier) ?? "open";
-    await loadEngine().press({ alertId, action }).then(notifications.clearLastNotificationResponse, onFailure);
+    await (await loadEngine()).press({ alertId, action }).then(notifications.clearLastNotificationResponse, onFailure);
   };
 
   notifications.setNotificationHandler({
@@ -48,18 +48,20 @@ export function listenForReminders(parts: ListenerParts) {
       const loud = !inCall();
       return { shouldShowBanner: loud, shouldPlaySound: loud, shouldShowList: true, shouldSetBadge: false };
     },
-    handleError() {
-      loadEngine().noteUnheard({ from: new Date(now().getTime() - STALL_MS), to: now() });
-      loadEngine().reconcile().catch(onFailure);
+    async handleError() {
+      const unheard = { from: new Date(now().getTime() - STALL_MS), to: now() };
+      const engine = await loadEngine();
+      engine.noteUnheard(unheard);
+      await engine.reconcile().catch(onFailure);
     },
   });
   parts.alarms.handlerIsSet();
   notifications.addNotificationResponseReceivedListener(onPress);
 
-  telecom.addListener("onSnapshot", (snapshot) => {
+  telecom.addListener("onSnapshot", async (snapshot) => {
     const from = callSince;
     callSince = snapshot.calls.length > 0 ? (from ?? startOfCalls(snapshot)) : null;
-    if (from && !callSince) return loadEngine().callEnded({ from, to: now() }).catch(onFailure);
+    if (from && !callSince) await (await loadEngine()).callEnded({ from, to: now() }).catch(onFailure);
   });
 
   // The tap that started the app came before the listener.

@@ -6,10 +6,7 @@ import { Refusal } from "@/lib/failure";
 import { STANDARD_TEMPLATES } from "@/lib/templates/types";
 import { countOf } from "@/lib/text/count";
 
-import { Unreachable, type SummaryReply, type SummaryRequest, type SummaryService } from "./types";
-
-export const SUMMARY_MODES = ["working", "slow", "unreachable", "refusing"] as const;
-export type SummaryMode = (typeof SUMMARY_MODES)[number];
+import { Unreachable, type SummaryMode, type SummaryReply, type SummaryRequest, type SummaryService } from "./types";
 
 const SLOW_MS = 5000;
 const MOST_TAKEAWAYS = 5;

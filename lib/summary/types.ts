@@ -29,3 +29,7 @@ export interface SummaryServer {
   endpoint: string;
   model: string;
 }
+
+/** How the local service can be told to behave. */
+export const SUMMARY_MODES = ["working", "slow", "unreachable", "refusing"] as const;
+export type SummaryMode = (typeof SUMMARY_MODES)[number];

@@ -1,6 +1,6 @@
 import { addNetworkStateListener, getNetworkStateAsync } from "expo-network";
 
-import type { SummaryMode } from "@/lib/summary/summary.local";
+import type { SummaryMode } from "@/lib/summary/types";
 
 /** Any connection counts, since the user's own server may be on a network with no internet. */
 export function watchOnline(listener: (online: boolean) => void): () => void {

@@ -43,7 +43,7 @@ beforeAll(async () => {
   const now = new Date();
   await db.insert(notes).values({ id: "alone", text: "Met at the trade fair.", createdAt: now, updatedAt: now });
   launch("main");
-  await button("Search");
+  await sees("Recents");
 });
 
 afterEach(async () => {

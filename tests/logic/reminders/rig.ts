@@ -67,7 +67,7 @@ export async function reminderRig({ start = undefined, sqlite = new Sqlite(":mem
       },
     });
     app = Object.assign(run, { tasks, engine, settings, telecom, stop: engine.watch(onFailure) });
-    await listenForReminders({ ...android, telecom, now: context.now, loadEngine: () => engine, onFailure });
+    await listenForReminders({ ...android, telecom, now: context.now, loadEngine: async () => engine, onFailure });
   }
 
   handset.onPower((event) => {

@@ -1,6 +1,6 @@
 import { ExpoRoot } from "expo-router";
 import { ctx } from "expo-router/_ctx";
 
-export function AppRoot() {
+export function Routes() {
   return <ExpoRoot context={ctx} />;
 }

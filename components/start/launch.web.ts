@@ -1,0 +1,4 @@
+export const opensOnDialer = () => location.pathname === "/";
+
+/** Keep this the only `import()`: Expo would load what two of them share before the first keypad. */
+export const loadRest = () => import("./rest.web");
