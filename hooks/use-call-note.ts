@@ -13,8 +13,7 @@ export function useCallNote(callId: string) {
   // The draft is read beside the call, not after it. Only a conference's later people turn out to share another's.
   const { id } = subjectOfCall(found.data ?? { id: callId, number: null });
   const opened = useDraft({ id, callId: id });
-  // "No such call", read while the call was live, is out of date once its record has been written.
-  const call = found.data ?? (found.isStale ? undefined : found.data);
+  const call = found.data;
   const draft = opened.data;
   return {
     data: call && draft && { call, draft },

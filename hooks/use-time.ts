@@ -10,6 +10,8 @@ export function useNow(everyMs = 20_000): Date {
   const [now, setNow] = useState(clock.now);
   useEffect(() => {
     const renew = () => setNow(clock.now());
+    // A screen that was drawn ahead starts its effects long after it read the time.
+    setNow((shown) => (clock.now().getTime() - shown.getTime() > everyMs ? clock.now() : shown));
     const timer = setInterval(renew, everyMs);
     const stops = [clock.onJump(renew), onForeground(renew), () => clearInterval(timer)];
     return () => stops.forEach((stop) => stop());

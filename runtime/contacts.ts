@@ -7,18 +7,20 @@ import { contactsApi } from "./phone/contacts";
 import { onForeground } from "./phone/foreground";
 import { settings } from "./settings";
 
-/** An account's sync reports each contact that it writes. */
+/** An account's sync reports each contact that it writes, and a hang-up has the post-call screen to draw first. */
 const SETTLE_MS = 200;
 let settling: ReturnType<typeof setTimeout> | undefined;
+
+function refreshSoon(): void {
+  clearTimeout(settling);
+  settling = setTimeout(() => contactEngine.refresh(), SETTLE_MS);
+}
 
 export const contactEngine = createContactEngine({
   ...context,
   addressBook: createAddressBook(contactsApi),
   isHidden: () => settings.get().contactsHidden,
-  onBookChange() {
-    clearTimeout(settling);
-    settling = setTimeout(() => contactEngine.refresh(), SETTLE_MS);
-  },
+  onBookChange: refreshSoon,
 });
 
 export function startContacts(): void {
@@ -30,6 +32,6 @@ export function startContacts(): void {
       mirroredUnder = conditions();
     });
   }
-  onForeground(() => void contactEngine.refresh());
+  onForeground(refreshSoon);
   void contactEngine.refresh();
 }

@@ -1,9 +1,9 @@
+import { router } from "expo-router";
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 
-import { useCall } from "@/hooks/use-calls";
 import { useDraft } from "@/hooks/use-draft";
-import { useLabels } from "@/hooks/use-labels";
+import { useLabelsQuery } from "@/hooks/use-labels";
 import { useLastNote } from "@/hooks/use-notes";
 import { useOpenCallbacksTo } from "@/hooks/use-tasks";
 import { useTemplates } from "@/hooks/use-templates";
@@ -12,6 +12,7 @@ import { NOBODY } from "@/lib/contacts/party";
 import type { CallSnapshot } from "@/modules/telecom/types";
 import { liveCalls } from "@/runtime/live-calls";
 import { clock } from "@/runtime/phone/clock";
+import { postCallAhead } from "@/runtime/post-call-ahead";
 
 /** The call screen draws first. */
 const START_AFTER_MS = 800;
@@ -25,19 +26,24 @@ interface Line {
 
 const firstLine = ({ calls }: CallSnapshot) => calls.find(({ state }) => state !== "ringing");
 
-function Reads({ id, number }: Line) {
-  useCall(id);
-  const party = useDraft({ id, callId: id, number }).data?.get().party ?? NOBODY;
-  useLastNote(party, id);
-  useOpenCallbacksTo(party);
-  useTemplates();
-  useLabels();
+function Prepare({ id, number }: Line) {
+  const draft = useDraft({ id, callId: id, number }).data;
+  const party = draft?.get().party ?? NOBODY;
+  const reads = [useLastNote(party, id), useOpenCallbacksTo(party), useTemplates(), useLabelsQuery()];
+  const ready = draft !== undefined && reads.every(({ isPending }) => !isPending);
+
   // Builds the extractor's word lists now, and not on the first keystroke.
   useEffect(() => void findActionItems("call back tomorrow at 3pm", { locale: "en", writtenAt: clock.now }), []);
+  useEffect(() => {
+    if (!ready || liveCalls.getState().calls.length === 0) return;
+    postCallAhead.setState({ callId: id });
+    router.prefetch(`/post-call/${id}`);
+    return () => postCallAhead.setState({ callId: null });
+  }, [id, ready]);
   return null;
 }
 
-/** Reads what the post-call screen needs while the user is still talking, so that it opens with nothing to wait for. */
+/** Reads and draws the post-call screen while the user is still talking, so that it opens with nothing to wait for. */
 export function PostCallWarmUp() {
   const id = useStore(liveCalls, (snapshot) => firstLine(snapshot)?.id);
   const [line, setLine] = useState<Line>();
@@ -51,5 +57,5 @@ export function PostCallWarmUp() {
     return () => clearTimeout(timer);
   }, [id]);
 
-  return line && <Reads key={line.id} {...line} />;
+  return line && <Prepare key={line.id} {...line} />;
 }

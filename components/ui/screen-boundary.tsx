@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useRef, type ReactNode } from "react";
+import { useDeferredValue, useEffect, useRef, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { ScreenInView } from "@/hooks/use-records";
@@ -20,10 +20,12 @@ function useToastOfScreen(inView: boolean) {
 function ScreenBoundary({ children }: { children: ReactNode }) {
   const inView = useIsFocused();
   useToastOfScreen(inView);
+  // The screen is shown first, and its queries start or rest a frame later.
+  const readsOn = useDeferredValue(inView);
   return (
-    <ScreenInView value={inView}>
+    <ScreenInView value={readsOn}>
       {/* In a browser, the controls of a tab that is only covered could still be reached by keyboard. */}
-      <View className={cn("flex-1 bg-page", !inView && "web:invisible")}>
+      <View className={cn("flex-1 bg-page", !inView && "web:[content-visibility:hidden]")}>
         <ErrorGuard>{children}</ErrorGuard>
       </View>
     </ScreenInView>

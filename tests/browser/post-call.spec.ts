@@ -244,3 +244,55 @@ test("a template of the user's own gives its next step, on a note with no call",
   await expect(item(page, "Book the job in")).toBeVisible();
   await expect(page.getByRole("link", { name: /Mara Quill/ })).toBeVisible();
 });
+
+test.describe("when the screen was drawn during the call", () => {
+  const drawnAhead = (page) => expect(page.locator('[aria-label="Quote sent"]')).toBeAttached();
+
+  test("it opens with the note and the time as they are at the hang-up", async ({ page, phone }) => {
+    await phone.answer();
+    await drawnAhead(page);
+    await phone.button("Note").click();
+    await phone.note.fill("Boiler is 12 years old");
+    await phone.simulator.advance(2 * HOUR);
+    await page.evaluate(() => {
+      const watch = () => (window.saidMissing ||= document.body.textContent.includes("This call is not here"));
+      new MutationObserver(watch).observe(document.body, { childList: true, subtree: true });
+    });
+    await phone.simulator.remoteHangUp();
+
+    await expect(phone.text(/^Incoming · 2:00:/)).toBeVisible();
+    await expect(phone.note).toHaveValue("Boiler is 12 years old");
+    await expect(chip(page, "In 1 hour")).toContainText(/1:0\d\sPM/);
+    expect(await page.evaluate(() => window.saidMissing)).toBe(false);
+    await phone.button("Save").click();
+    await expect(phone.tab("Dialer")).toBeVisible();
+  });
+
+  test("the app stays usable in mid-call, and no callback is set until the end", async ({ page, phone }) => {
+    await phone.answer();
+    await drawnAhead(page);
+    await phone.button("Note").click();
+    await phone.note.fill("cb tmrw 3pm");
+    await phone.button("Close").click();
+    await phone.button("Minimise").click();
+    await phone.tab("Tasks").click();
+    await expect(phone.text("No tasks")).toBeVisible();
+    await expect(phone.button("Quote sent")).toBeHidden();
+
+    await phone.simulator.remoteHangUp();
+    await phone.button("Save").click();
+    await expect(page.getByRole("checkbox")).toHaveCount(1);
+  });
+
+  test("one that never opened is not mistaken for the next call's", async ({ page, phone }) => {
+    await phone.answer();
+    await drawnAhead(page);
+    await phone.simulator.setLocked(true);
+    await phone.button("End call").click();
+    await phone.button("Not now").click();
+    await phone.answer({ number: OTHER });
+    await phone.simulator.setLocked(false);
+    await phone.button("End call").click();
+    await expect(page.getByRole("link", { name: /555-0188/ })).toBeVisible();
+  });
+});
