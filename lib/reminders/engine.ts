@@ -102,13 +102,7 @@ export function createReminderEngine(parts: ReminderParts) {
     press,
     resolve,
 
-    /** Reconciles after each change to a task, or to the name of the contact that it shows. */
-    watch: (onFailure: (error: unknown) => void) =>
-      db.onChange((tables) => {
-        // Only a pass writes to this table and no more than one other, and it need not be followed by a second.
-        const ownWrite = tables.has("reminders") && tables.size <= 2;
-        if (!ownWrite && (tables.has("tasks") || tables.has("contacts"))) reconcile().catch(onFailure);
-      }),
+    watch: (onFailure: (error: unknown) => void) => reconciler.onStale(() => reconcile().catch(onFailure)),
 
     noteUnheard: reconciler.noteUnheard,
 

@@ -3,7 +3,7 @@ import { and, eq, isNotNull, isNull, or } from "drizzle-orm";
 
 import { contacts, reminders, tasks, type Reminder } from "@/drizzle/schema";
 import { presentIdentity } from "@/lib/contacts/party";
-import type { Database, Queries } from "@/lib/database/types";
+import type { Queries } from "@/lib/database/types";
 import { unfinished } from "@/lib/tasks/queries";
 import type { TaskPriority, TaskType } from "@/lib/tasks/types";
 
@@ -67,11 +67,13 @@ interface Pass {
   now: Date;
 }
 
-/** Writes only what differs, since each write to a task makes the screens read again. */
-export async function saveProgress(db: Database, { due, before, after, now }: Pass): Promise<void> {
+export type Write = (tx: Queries) => Promise<unknown>;
+
+/** Only what differs, since each write to a task makes the screens read again. */
+export async function progressWrites(db: Queries, { due, before, after, now }: Pass): Promise<Write[]> {
   const next = new Map(after.map((row) => [row.taskId, row]));
   const rememberedSince = subDays(now, REMEMBERED_DAYS);
-  const writes: ((tx: Queries) => Promise<unknown>)[] = [];
+  const writes: Write[] = [];
   const setNotificationId = (id: string, notificationId: string | null) =>
     writes.push((tx) => tx.update(tasks).set({ notificationId }).where(eq(tasks.id, id)));
 
@@ -90,9 +92,5 @@ export async function saveProgress(db: Database, { due, before, after, now }: Pa
   }
   const finished = and(isNotNull(tasks.notificationId), or(eq(tasks.status, "done"), isNull(tasks.dueAt)));
   for (const { id } of await db.select({ id: tasks.id }).from(tasks).where(finished)) setNotificationId(id, null);
-
-  if (writes.length === 0) return;
-  await db.atomically(async (tx) => {
-    for (const write of writes) await write(tx);
-  });
+  return writes;
 }

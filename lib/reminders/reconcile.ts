@@ -3,7 +3,7 @@ import type { SettingsStore } from "@/lib/settings/store";
 
 import { alertId, TEST_ID } from "./ids";
 import { isBlocked, planReminders } from "./plan";
-import { readDueTasks, readProgress, saveProgress } from "./progress";
+import { progressWrites, readDueTasks, readProgress, type Write } from "./progress";
 import type { Problem, ReminderPhone } from "./types";
 
 export interface Period {
@@ -27,6 +27,19 @@ export function createReconciler({ db, now, region, phone, settings, inCall }: R
   const endedCalls: Period[] = [];
   let armedUnder = "";
   let prepared = false;
+  let nextCommitIsOurs = false;
+
+  async function save(writes: Write[]) {
+    if (writes.length === 0) return;
+    try {
+      await db.atomically(async (tx) => {
+        for (const write of writes) await write(tx);
+        nextCommitIsOurs = true;
+      });
+    } finally {
+      nextCommitIsOurs = false;
+    }
+  }
 
   async function run(): Promise<Problem[]> {
     await settings.loaded;
@@ -84,7 +97,7 @@ export function createReconciler({ db, now, region, phone, settings, inCall }: R
       ({ taskId: id, dueAt }) => dueAt.getTime() <= endedAt && justArmed.has(alertId({ id, dueAt }, "first")),
     );
     for (const row of overtaken) row.stage = "waiting";
-    await saveProgress(db, { due, before, after: plan.progress, now: startedAt });
+    await save(await progressWrites(db, { due, before, after: plan.progress, now: startedAt }));
     await phone.mirror(plan.progress.filter(({ stage }) => stage !== "answered").map(({ dueAt }) => dueAt));
     if (!isBlocked("high", problems)) await phone.clearOverdueNotice();
     unheard.splice(0, blind.length);
@@ -94,6 +107,12 @@ export function createReconciler({ db, now, region, phone, settings, inCall }: R
 
   return {
     run,
+    /** Reports each change to a task, or to the name of the contact that it shows, except a pass's own. */
+    onStale: (listener: () => void) =>
+      db.onChange((tables) => {
+        if (!nextCommitIsOurs && (tables.has("tasks") || tables.has("contacts"))) listener();
+        nextCommitIsOurs = false;
+      }),
     noteUnheard: (period: Period) => void unheard.push(period),
     noteEndedCall: (period: Period) => void endedCalls.push(period),
   };
