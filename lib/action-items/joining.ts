@@ -17,9 +17,9 @@ const MOST_REREADS = 4;
 /** The offset of its due is from the start of the note. */
 export function readPiece(text: string, { start, end, joint }: Piece, carry: Carry): ReadClause {
   // Spreading the reading would add half to the cost of a keystroke.
-  const { action, role, lends, due, isListEnd, offersDay, isDeferred } = readClause(text.slice(start, end), carry);
+  const { action, role, lends, due, isListEnd, offersDayTo, isDeferred } = readClause(text.slice(start, end), carry);
   const placed = due && { when: due.when, offset: due.offset + start };
-  return { start, end, joint, carry, rereads: 0, action, role, lends, isListEnd, offersDay, isDeferred, due: placed };
+  return { start, end, joint, carry, rereads: 0, action, role, lends, isListEnd, offersDayTo, isDeferred, due: placed };
 }
 
 /** Whether `next` only finishes the open action: its time, a correction, or the rest of a list. */
@@ -121,10 +121,8 @@ export function place(text: string, clauses: ReadClause[], next: ReadClause): Pl
   const isHeading = next.role === "time" && next.joint === "stop" && /^\s*:/.test(text.slice(next.end, next.end + 2));
   if (open && fits(open) && !isHeading && continues(open, next, open === previous)) {
     const whole = readPiece(text, { ...open, end: next.end }, open.carry);
-    return [
-      openAt,
-      { ...whole, action: (next.isDeferred ? null : whole.action) ?? open.action, rereads: open.rereads + 1 },
-    ];
+    const action = next.isDeferred ? open.action : (whole.action ?? open.action);
+    return [openAt, { ...whole, action, rereads: open.rereads + 1 }];
   }
   const shared = sharingVerb(text, previous, next);
   if (shared) return [last + 1, shared];
@@ -134,7 +132,7 @@ export function place(text: string, clauses: ReadClause[], next: ReadClause): Pl
     return [last, { ...previous, end: next.end, action: null, role: "statement" }];
   const { action } = next;
   // "Back Monday, ring after 2" is due on Monday.
-  if (action && next.due && previous.due && previous.offersDay)
+  if (next.due && previous.due && previous.offersDayTo === action?.kind)
     next = { ...next, due: onDayOf(previous.due, next.due) };
   const { start, joint } = previous;
   if (action && fits(previous)) {

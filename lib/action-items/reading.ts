@@ -2,15 +2,17 @@ import { createCache } from "./cache";
 import { actionOf, type Action } from "./intent/action";
 import { readCommand } from "./intent/command";
 import { readCommitment } from "./intent/commitment";
+import { withoutBan } from "./intent/deferral";
 import { readImplied } from "./intent/implied";
-import { isQuoted, lendingOf, roleOf, type Lending, type Role } from "./intent/role";
+import { dayOfferedBy, isQuoted, lendingOf, roleOf, type Lending, type Role } from "./intent/role";
 import type { Carry, Phrase } from "./intent/types";
-import { ADVERBS, NEGATIONS, OPENERS } from "./lexicon/grammar";
+import { ADVERBS, OPENERS } from "./lexicon/grammar";
 import { LINK } from "./lexicon/links";
 import { countWords, lineOf, plainAt, readWords, TICK, type Word } from "./text/words";
 import { chooseDue, saysWhen, type DueWords } from "./time/choose";
 import { findTimePhrases, without } from "./time/phrases";
 import { writeTitle } from "./title";
+import type { ActionKind } from "./types";
 
 export type Timing = Pick<DueWords, "when" | "offset">;
 
@@ -20,8 +22,8 @@ export interface Reading {
   role: Role;
   /** It could close a list that the clause before began: "fittings and flux by Friday". */
   isListEnd: boolean;
-  /** It says when someone can be reached, or when a thing is due: "back Monday". */
-  offersDay: boolean;
+  /** The kind of action that may take its day: a call after "back Monday", or a to-do after "due Monday". */
+  offersDayTo: ActionKind | null;
   /** It is worded as a ban: "don't call until Monday". */
   isDeferred: boolean;
   due: Timing | null;
@@ -35,26 +37,9 @@ function leadOf(words: Word[], at = 0): number {
   return skipped ? leadOf(words, at + skipped) : at;
 }
 
-/** "Don't call until Monday" is read as "call Monday". */
-function withoutDeferral(words: Word[]): Word[] {
-  const not = words.findIndex(({ plain }) => NEGATIONS.has(plain) || plain === "hold");
-  if (not < 0) return words;
-  const from = not - Number(plainAt(words, not - 1) === "do");
-  const ban = LINK.deferral.exec(lineOf(words, from))?.[0];
-  if (!ban) return words;
-  const limit = findTimePhrases(words).find((time) => time.from > not && saysWhen(time.when));
-  const lead = limit && plainAt(words, limit.from);
-  const isDeferred = lead === "until" || (lead === "before" && limit?.when.day);
-  // A contraction such as "won't" shows in its first word.
-  const kept = words
-    .slice(0, from)
-    .map((word) => (word.start === words[from]?.start ? { ...word, shown: word.plain } : word));
-  return isDeferred ? [...kept, ...words.slice(from + countWords(ban))] : words;
-}
-
 function read(text: string, carry: Carry): Reading {
   const typed = readWords(text);
-  const all = withoutDeferral(typed);
+  const all = withoutBan(typed) ?? typed;
   const phrases = findTimePhrases(all);
   const times = phrases.filter((phrase) => !phrase.isTopic);
   const words = without(all, times);
@@ -74,17 +59,9 @@ function read(text: string, carry: Carry): Reading {
   const verb = intent && words[intent.verb];
   const due = chooseDue(all, phrases, verb ? all.indexOf(verb) : all.length);
   const isListEnd = phrase.hasDeadline || words.some((word) => word.plain === "and");
-  const offersDay =
-    (!intent || intent.implied === true) && due !== null && LINK.offersDay.test(lineOf(all, 0, due.phrases[0]?.anchor));
-  const reading = {
-    action: null,
-    role,
-    isListEnd,
-    offersDay,
-    isDeferred: all !== typed,
-    due,
-    lends: lendingOf(phrase, intent),
-  };
+  const offersDayTo = due && (!intent || intent.implied) ? dayOfferedBy(all.slice(0, due.phrases[0]?.anchor)) : null;
+  const lends = lendingOf(phrase, intent);
+  const reading = { action: null, role, isListEnd, offersDayTo, isDeferred: all !== typed, due, lends };
   if (!intent) return reading;
 
   const firstInTitle = words[intent.titleFrom];

@@ -57,7 +57,7 @@ function doubtfulVerbCommands({ words, lead, timed, mentionsPast }: Phrase, verb
     return hasTimedObject || COMMAND.verbEndings.has(next) || (isNamed(words, lead + 1) && !isNamed(words, lead));
   }
   if (timed) return true;
-  if (!next) return COMMAND.completeAlone.has(verb);
+  if (!next) return COMMAND.completeAlone.has(verb) || plainAt(words, lead - 1) === "please";
   const rest = lineOf(words, lead + 1);
   if ((COMMAND.contactNouns.has(verb) ? COMMAND.afterContactNoun : COMMAND.labelledNumber).test(rest)) return false;
   return COMMAND.takeAmount.has(verb) || !COMMAND.bareAmount.test(rest);

@@ -4,6 +4,7 @@ import { LINK } from "../lexicon/links";
 import { STATEMENT_VERBS } from "../lexicon/verbs";
 import { isPastForm, isStatementVerb } from "../text/word-classes";
 import { hasAny, lineOf, plainAt, type Word } from "../text/words";
+import type { ActionKind } from "../types";
 import type { Carry, Intent, Phrase } from "./types";
 
 /** What a clause with no action does for its neighbours. */
@@ -50,4 +51,13 @@ export function lendingOf(phrase: Phrase, intent: Intent | null): Lending {
   if ((LINK.governsVerbs.test(line) && !LINK.governsNone.test(line)) || LINK.habit.test(line))
     return { and: "statement", pause };
   return { and: OTHER_PARTY.has(first) || STATEMENT_VERBS.has(second) ? "their subject" : "nothing", pause };
+}
+
+/** Takes the words before a clause's day. */
+export function dayOfferedBy(lead: Word[]): ActionKind | null {
+  const line = lineOf(lead);
+  if (LINK.awayUntil.test(line)) return "callback";
+  if (lead.some(({ plain }) => NEGATIONS.has(plain) || isPastForm(plain) || plain === "was")) return null;
+  if (LINK.reachable.test(line)) return "callback";
+  return LINK.fallsDue.test(line) ? "todo" : null;
 }

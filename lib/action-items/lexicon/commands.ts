@@ -18,7 +18,7 @@ export const COMMAND = {
     come to think, mind you, hang on, get this, give or take, back $, back (to|in|on|at|from), work (is|from)
     run (of|down), check engine light, _ (kept|stopped|started) \\w+ing, (drop|cut) in _{1,2} since
     chase (bank|card|account|mortgage), let it slide, see how (it goes|things go) $, take it or leave, (tell|give) me
-    _ got, change in, look (good|fine|great), keep up the, get well, _ (through)? only $, _ on (its|the) way, _ under warranty
+    _ got, knock off (now)? $, change in, look (good|fine|great), keep up the, get well, _ (through)? only $, _ on (its|the) way, _ under warranty
     _ (up|in|back)? not (needed|necessary|required), _ _{0,2} (kept \\w+ing|not working)
   `),
   /** Nouns that open with a verb. */
@@ -26,12 +26,12 @@ export const COMMAND = {
     pay (rise|day|as you go|slip|grade), buy to let, supply and fit (\\d\\S*|[£$€]_)
     make and model, meet and greet, go (ahead|live) (given|went|date), set (menu|price), open day
     return (flight|customer|trip|journey|ticket), print run, close call, clean bill, book (keeper|club), call waiting
-    phone line, ring (doorbell|road), take away, record (month|year|week), ask price, check up (all|clear|fine|went)
+    phone line, ring (doorbell|road), take away, record (month|year|week), ask price, show (home|house), check up (all|clear|fine|went)
     (sign|move|check|sell|use|drop|pick|cut) (on|in|out|by|off|up) (date|time|desk|bonus|point|fee)
   `),
   /** An ending that says how a thing turned out. */
   outcome: opening(`
-    _{2,4} (agreed|given|passed|included|withdrawn|declined|denied|resolved|all clear) $, _ _ed \\w+ly $
+    _{2,4} (agreed|given|passed|included|withdrawn|declined|denied|refused|accepted|resolved|all clear) (\\w+ly)? $, _ _ed \\w+ly $
   `),
   sure: opening(`${CALL} (right|straight) back, block number $`),
   anotherTry: opening(ANOTHER_TRY),
@@ -90,7 +90,7 @@ export const KIND = {
   `),
   chasing: opening(`
     follow _{0,1} up, chase, nudge, ping, touch base, (circle|loop) back, reach (back)? out, reconnect, revisit
-    re-?engage, catch up, hassle, prod, poke, bug, remind !(me|myself), give _{1,3} a (nudge|prod|chase)
+    re-?engage, hit _ up, catch up, hassle, prod, poke, bug, remind !(me|myself), give _{1,3} a (nudge|prod|chase)
     check $, check (in|back|up|on|again|progress|status|how), check (if|whether|that)? (he|she|they)
     check _{1,4} (arrived|received|landed|cleared|paid|came|went|got), send _{0,1} an? _{0,1} (reminder|chaser|nudge)
     keep (on top|after|on at|an eye|tabs|chasing|in touch), stay on, see (how|where|if (he|she|they)), get in touch

@@ -67,7 +67,7 @@ export const STATES = wordSet(`
   very now unavailable successful unsuccessful happy keen interested away sick
 `);
 
-export const SMALL_TALK = wordSet(`
+const SMALL_TALK = wordSet(`
   thanks sorry happy glad hi hello hey lovely nice good great bad what such quite half twice worth same sounds not
   just only about almost nearly even mostly maybe enjoy love like hate want prefer think hope guess wish forget ignore
   mind beware avoid have feel know understand appreciate suspect doubt reckon believe bless unsure sure out near

@@ -1,7 +1,14 @@
 import { CONDITIONS, CONNECTORS, PREPOSITIONS, STATES, THEM } from "./grammar";
 import { APPOINTMENTS, DELIVERABLES } from "./nouns";
-import { ARRANGING_FORMS, CALL, PHONING, PHONING_FORMS, SUPPLYING_VERBS } from "./verbs";
+import { ARRANGING_FORMS, CALL, PHONING, PHONING_FORMS } from "./verbs";
 import { anyOf, holding, opening, wordSet } from "./word-list";
+
+const DEFERRABLE = anyOf(
+  wordSet(
+    "send resend email text post mail forward sign pay confirm chase follow contact bother disturb try book order invoice submit charge cancel ship",
+    PHONING,
+  ),
+);
 
 /** Cues for what a clause does for its neighbours. */
 export const LINK = {
@@ -13,19 +20,17 @@ export const LINK = {
     ((actually|no|oh|ok|wait|[,]) )*(done|sorted|(already|now|all) done|did it|(scratch|cancel) that|never mind|nvm|forget (it|that)|no need|(not|no longer) needed|do not bother|✓) $
   `),
   report: opening(`
-    (all|everything) (is|was)? (fine|well|good|ok|okay|clear) $, no (issues?|problems?|concerns?|changes?|news) $
+    (all|everything) (is|was)? (fine|well|good|ok|okay|clear) $, no (issues?|problems?|concerns?|changes?) $
     nothing (new|to report|needed) $, (resolved|answered|nfa) $, no (further)? action (needed|required)? $
   `),
   records: opening("catch up, check in, follow up (call|from), (call|chat) (about|to|with|from)"),
   /** Before "until" and a time, these only put an action off. */
   deferral: opening(`
-    (do not|not|no need to) =(${[...PHONING, ...SUPPLYING_VERBS].filter((verb) => verb !== "get").join("|")}|chase|follow|contact|bother|disturb|try|book|order|invoice|submit|charge|cancel|ship)
-    not =(to call|to ring|to phone|to chase|to send|to contact), (no point|hold off) (in|on)? =(\\w+ing)
+    (do not|not|no need to) =${DEFERRABLE}, not(?= to ${DEFERRABLE} ), (no point|hold off) (in|on)? =(\\w+ing)
   `),
-  offersDay: opening(`
-    !(not|no) (!(not) _ ){0,4}(back|free|available|returns|due|due to( _){1,3}|in) (on|from)? $
-    _{0,4} (away|off|out|closed|shut|leave|holiday|not( _){1,2}) until $
-  `),
+  reachable: holding("(back|free|available|returns|is in|^in) (on|from)? $"),
+  awayUntil: holding("(away|off|out|closed|shut|leave|holiday|not( _){1,2}) until $"),
+  fallsDue: holding("due (on|by)? $, due to _{1,3} $"),
   quotation: opening(`
     (i)? (advised|advice|suggested|recommended) (him|her|them|patient)? $
     _{0,2} (recording|robot|robocall|machine|scam|scammer|spam) _{0,2} (said|says|saying|told|telling|asked|asking)
@@ -50,8 +55,7 @@ export const LINK = {
   /** After these, a missing subject may be the other party. */
   thinking: holding(`
     checking, thinking, talking, speaking, looking, discussing, deciding, mulling, sleeping on
-    (needs|has) to, wants to (think|check|talk|discuss)
-    says, said, reckons
+    (needs|has) to, wants to (think|check|talk|discuss), says, said, reckons
   `),
   purpose: opening("ask (for|about|if|whether)"),
   sequel: opening("_ (back to)? (it|me|us), (send|post|email|drop|get|return) them"),

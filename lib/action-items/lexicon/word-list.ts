@@ -18,7 +18,7 @@ export const anyOf = (list: Iterable<string>) => `(${[...list].join("|")})`;
 /**
  * Phrases are separated by commas or lines, and match whole words in the output of `lineOf`. Each is a regular
  * expression, in which `_` is any word, `_{0,2}` is up to two, `(a|b)?` may be left out, `!(a|b)` must not come next,
- * `=(a|b)` must, and `$` is the end.
+ * `=(a|b)` must, and `$` is the end. Brackets with `?`, `!` or `=` hold no other brackets.
  */
 function patternOf(phrases: string): string {
   return `${phrases.trim().replace(/,\s+|\s*\n\s*/g, " |")} `

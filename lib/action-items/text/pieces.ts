@@ -62,7 +62,7 @@ function joinsClauses(words: Word[], connector: number, from: number): boolean {
   const verbClass = verbClassOf(plain);
   if (!verbClass && looksLikeTime(plain)) return !/^\d/.test(plain) && verbClassOf(next) !== null;
   if (!verbClass) return connector - from >= 2 && opensClause(words, at, looksLikeTime(before));
-  if (isLeadingVerb(words, connector - 1, from)) return false;
+  if (plainAt(words, at - 1) !== "then" && isLeadingVerb(words, connector - 1, from)) return false;
   return (
     verbClass === "plain" || looksLikeTime(before) || CUT.sureCommands.test(ahead) || actsAsVerb(plain, before, next)
   );

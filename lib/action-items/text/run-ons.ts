@@ -32,7 +32,7 @@ function governsVerb(words: Word[], at: number, sure: boolean): boolean {
   const plain = plainAt(words, at);
   const before = plainAt(words, at - 1);
   if (OBJECT_PRONOUNS.has(plain)) return plain === "you" || CUT.governorsOfPronoun.has(before);
-  if (PARTICLES.has(plain)) return !sure && PREPOSITIONS.has(plain);
+  if (PARTICLES.has(plain)) return !sure && (PREPOSITIONS.has(plain) || (plain === "back" && before === "on"));
   if (!sure && ARTICLES.has(before) && verbClassOf(plain)) return true;
   if (plain === "am") return !looksLikeTime(before);
   if (plain === TICK) return words[at]?.shown !== "✅";

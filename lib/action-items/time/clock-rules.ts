@@ -27,8 +27,10 @@ function isBareTime(around: Surroundings, isShapedLikeTime: boolean): boolean {
   if (!standsAlone(around) || concernsPrice(around)) return false;
   const beforeDay = around.after.endsWith("day") || TIME.dayAfterClock.has(around.after);
   if (around.followsTime || TIME.sureClockLeads.has(around.before) || isCorrection(around)) return true;
+  // "Text him one tonight" names no hour.
+  if (around.words[around.from]?.shown.toLowerCase() === "one" && around.to === around.from + 1) return false;
   const isCall = CALL_OR_RING.has(plainAt(around.words, 0)) && !TIME.numbered.has(around.before);
-  if (isCall && beforeDay && !PREPOSITIONS.has(around.before)) return true;
+  if (isCall && (beforeDay || ZONES.has(around.after)) && !PREPOSITIONS.has(around.before)) return true;
   if (isShapedLikeTime) return beforeDay || TIME.callWords.has(around.before);
   return (
     (TIME.callWords.has(around.before) && (beforeDay || around.before === "back")) ||
@@ -64,8 +66,9 @@ function zoneAfterTime([name = "", saysTime]: Groups, { clockSeen, followsTime }
 
 export const CLOCK_RULES: TimeRule[] = [
   {
-    pattern: "(?:in|within) (?:about )?(?:a )?(?:half (?:an )?hour|1/2 (?:an )?hour)",
-    read: () => ({ minutesAhead: 30 }),
+    pattern: "(in |within )?(?:about )?(?:a )?(?:half|1/2) (?:an )?hour",
+    read: ([lead], around) =>
+      lead || (TIME.offsetLeads.has(around.before) && standsAlone(around)) ? { minutesAhead: 30 } : null,
   },
   { pattern: "(?:in|within) (?:a )?quarter of an hour", read: () => ({ minutesAhead: 15 }) },
   { pattern: "within the (?:next )?hour", read: () => ({ minutesAhead: 60 }) },

@@ -13,9 +13,12 @@ const LONGEST_PHRASE = 9;
 const compile = (rules: TimeRule[]): CompiledRule[] =>
   rules.map((rule) => ({ ...rule, expression: new RegExp(`^(?:${rule.pattern}) `) }));
 
-let compiled: { time: CompiledRule[]; zone: CompiledRule[] } | undefined;
+let compiled: Record<"time" | "clock" | "zone", CompiledRule[]> | undefined;
 
 const mayOpenTime = (plain: string) => looksLikeTime(plain) || TIME.firstWords.has(plain) || /^\d/.test(plain);
+
+/** No day rule can match "3pm", "3:30", or a number before a pause or another number, so none is tried. */
+const isOnlyClock = (plain: string, next: string) => /^\d+(?:[ap]m |:\d\S* | (?:$|[,\d]))/.test(`${plain} ${next}`);
 
 function mentionAt(words: Word[], from: number, rules: CompiledRule[], earlier: Mention[]): Mention | null {
   const line = lineOf(words, from, from + LONGEST_PHRASE);
@@ -41,11 +44,17 @@ function mentionAt(words: Word[], from: number, rules: CompiledRule[], earlier: 
 
 /** Every time phrase in a clause, in order. */
 export function findMentions(words: Word[]): Mention[] {
-  compiled ??= { time: compile([...DAY_RULES, ...CLOCK_RULES]), zone: compile(ZONE_RULES) };
+  compiled ??= {
+    time: compile([...DAY_RULES, ...CLOCK_RULES]),
+    clock: compile(CLOCK_RULES),
+    zone: compile(ZONE_RULES),
+  };
   const mentions: Mention[] = [];
   for (let at = 0; at < words.length;) {
+    const plain = plainAt(words, at);
+    const rules = isOnlyClock(plain, plainAt(words, at + 1)) ? compiled.clock : compiled.time;
     const mention =
-      (mayOpenTime(plainAt(words, at)) ? mentionAt(words, at, compiled.time, mentions) : null) ??
+      (mayOpenTime(plain) ? mentionAt(words, at, rules, mentions) : null) ??
       (mentions[mentions.length - 1]?.to === at ? mentionAt(words, at, compiled.zone, mentions) : null);
     if (mention) mentions.push(mention);
     at = mention?.to ?? at + 1;

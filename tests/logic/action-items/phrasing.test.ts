@@ -46,6 +46,7 @@ describe("a ban with an end puts an action off", () => {
     ["wait until Monday to call", "callback me: Call back 01-11"],
     ["I can't call him until Thursday", "callback me: Call him 01-07"],
     ["she won't pay until Friday", "followup them: She will pay 01-08"],
+    ["don't call until she is back Monday", "callback me: Call once she is back 01-11"],
     ["cb tmrw, don't call until 10", "callback me: Call back 01-07T10:00"],
   ])("%s", (text, item) => expect(`${read(text)[0].kind} ${read(text)[0].owner}: ${gist(text)}`).toBe(item));
 
@@ -63,6 +64,9 @@ test.each([
   ["back Monday. call after 2", "Call back 01-11T14:00"],
   ["away till Monday, call at 3", "Call back 01-11T15:00"],
   ["away Monday, call at 3", "Call back 01-06T15:00"],
+  ["got back Monday, call at 3", "Call back 01-06T15:00"],
+  ["rent due Friday, call at 3", "Call back 01-06T15:00"],
+  ["VAT due Friday, file it by 3", "File it 01-08T15:00"],
   ["viewing sat 10, confirm day before", "Confirm day before 01-08"],
   ["appt 14th, remind day before", "Remind day before 01-13"],
   ["lvm, again at 4", "Call again 01-06T16:00"],
