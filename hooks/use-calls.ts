@@ -5,8 +5,6 @@ import { db } from "@/runtime/context";
 
 import { useRecords } from "./use-records";
 
-export { useSims } from "./use-phone-access";
-
 /** Its data is null when there is no such call. One that has just ended is stored first. */
 export const useCall = (id: string) =>
   useRecords(

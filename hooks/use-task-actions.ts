@@ -2,18 +2,16 @@ import type { SnoozeMinutes } from "@/lib/tasks/types";
 import { locale } from "@/runtime/locale";
 import { clock } from "@/runtime/phone/clock";
 import { taskEngine } from "@/runtime/tasks";
-import { showToast } from "@/runtime/toast";
+import { showToast, showUndo } from "@/runtime/toast";
 
 import { useAction } from "./use-action";
-
-const withUndo = (message: string, run: () => unknown) => showToast({ message, action: { label: "Undo", run } });
 
 /** What a tap can do to a task. Each says what it did, since the row may have left the screen. */
 export function useTaskActions() {
   return {
     setDone: useAction(async (id: string, done: boolean) => {
       if (!done) await taskEngine.reopen(id);
-      else if (await taskEngine.complete(id)) withUndo("Marked as done.", () => taskEngine.reopen(id));
+      else if (await taskEngine.complete(id)) showUndo("Marked as done.", () => taskEngine.reopen(id));
     }).run,
     snooze: useAction(async (id: string, minutes: SnoozeMinutes) => {
       const dueAt = (await taskEngine.snooze(id, minutes))?.dueAt;
@@ -21,7 +19,7 @@ export function useTaskActions() {
     }).run,
     remove: useAction(async (id: string) => {
       const removed = await taskEngine.remove(id);
-      if (removed) withUndo("Task deleted.", () => taskEngine.restore(removed));
+      if (removed) showUndo("Task deleted.", () => taskEngine.restore(removed));
       return true;
     }).run,
   };

@@ -21,3 +21,10 @@ export function useNow(everyMs = 20_000): Date {
 
 export const useLocale = () => useStore(locale);
 export const useFormats = () => useStore(locale, (state) => state.formats);
+
+/** Words for a date as seen from now, such as "Tomorrow, 3:00 PM". They are renewed as time passes. */
+export function useDateWords() {
+  const formats = useFormats();
+  const now = useNow();
+  return { now, day: (date: Date) => formats.day(date, now), moment: (date: Date) => formats.moment(date, now) };
+}

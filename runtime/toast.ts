@@ -20,3 +20,7 @@ export function showToast(toast: Toast | null): void {
 export function showFailure(error: unknown): void {
   showToast({ message: describeFailure(error), isError: true });
 }
+
+export function showUndo(message: string, run: () => unknown): void {
+  showToast({ message, action: { label: "Undo", run } });
+}

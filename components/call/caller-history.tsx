@@ -10,7 +10,7 @@ import { useParty } from "@/hooks/use-contacts";
 import { usePhoneLocked } from "@/hooks/use-live-calls";
 import { useLastNote } from "@/hooks/use-notes";
 import { useSetting } from "@/hooks/use-settings";
-import { useFormats, useNow } from "@/hooks/use-time";
+import { useDateWords } from "@/hooks/use-time";
 import type { Party } from "@/lib/contacts/party";
 import type { LiveCall } from "@/modules/telecom/types";
 
@@ -29,8 +29,7 @@ function LastNote({ call, party }: { call: LiveCall; party: Party }) {
   const note = useLastNote(party, call.id).data;
   const locked = usePhoneLocked();
   const allowedWhileLocked = useSetting("notesOnLockScreen");
-  const formats = useFormats();
-  const now = useNow();
+  const { day } = useDateWords();
   if (!note) return null;
 
   const hidden = locked && !allowedWhileLocked;
@@ -39,7 +38,7 @@ function LastNote({ call, party }: { call: LiveCall; party: Party }) {
     <View className="gap-1.5 self-stretch rounded-2xl bg-ink/[0.07] px-4 py-3">
       <View className="flex-row items-center gap-1.5">
         <Icon name={hidden ? "lock" : "sticky-note-2"} size={14} />
-        <Text variant="section">Last note · {formats.day(note.createdAt, now)}</Text>
+        <Text variant="section">Last note · {day(note.createdAt)}</Text>
       </View>
       {hidden ? (
         <Text className="text-muted">You have a note about this caller. Unlock the phone to read it.</Text>

@@ -10,7 +10,7 @@ import { Text } from "@/components/ui/text";
 import { useTasksAbout } from "@/hooks/use-contacts";
 import { useNotesAbout } from "@/hooks/use-notes";
 import { useRecents } from "@/hooks/use-recents";
-import { useFormats, useNow } from "@/hooks/use-time";
+import { useDateWords } from "@/hooks/use-time";
 import type { Party } from "@/lib/contacts/party";
 
 const SHOWN_AT_FIRST = 5;
@@ -40,8 +40,7 @@ interface PersonHistoryProps {
 
 /** Someone's tasks, notes and calls, below `header`. */
 export function PersonHistory({ party, numberKeys, header }: PersonHistoryProps) {
-  const { day } = useFormats();
-  const now = useNow();
+  const { day } = useDateWords();
   const taskSection = useShortSection("Tasks");
   const noteSection = useShortSection("Notes");
   const tasks = useTasksAbout(party, taskSection.limit);
@@ -51,7 +50,7 @@ export function PersonHistory({ party, numberKeys, header }: PersonHistoryProps)
   const rows = [
     ...taskSection.rowsOf(tasks.data, (task) => <TaskRow task={task} />),
     ...noteSection.rowsOf(notes.data, (note) => <NoteRow note={note} />),
-    ...section("Calls", calls.data ?? [], (call) => <CallRow call={call} day={day(call.startedAt, now)} anonymous />),
+    ...section("Calls", calls.data ?? [], (call) => <CallRow call={call} day={day(call.startedAt)} anonymous />),
   ];
   const footer = (
     <Loaded<unknown> query={[tasks, notes].find(({ data }) => !data) ?? calls}>

@@ -4,6 +4,7 @@ import { ScrollView } from "react-native";
 import { IconButton } from "@/components/ui/button";
 import { IconTile } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
+import { ReorderButtons } from "@/components/ui/reorder-buttons";
 import { ConfirmSheet } from "@/components/ui/sheet";
 import type { Label } from "@/drizzle/schema";
 import { useAction } from "@/hooks/use-action";
@@ -27,19 +28,11 @@ export function LabelList({ labels }: { labels: Label[] }) {
           onPress={() => setEditing(label)}
           after={
             <>
-              <IconButton
-                icon="arrow-upward"
-                tone="slate"
-                label={`Move ${label.name} up`}
-                disabled={index === 0}
-                onPress={() => move.run(label.id, -1)}
-              />
-              <IconButton
-                icon="arrow-downward"
-                tone="slate"
-                label={`Move ${label.name} down`}
-                disabled={index === labels.length - 1}
-                onPress={() => move.run(label.id, 1)}
+              <ReorderButtons
+                name={label.name}
+                index={index}
+                count={labels.length}
+                onMove={(by) => move.run(label.id, by)}
               />
               <IconButton
                 icon="delete-outline"

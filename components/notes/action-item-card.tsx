@@ -9,13 +9,13 @@ import { Icon } from "@/components/ui/icon";
 import { Tag } from "@/components/ui/tag";
 import { Text } from "@/components/ui/text";
 import { useAction } from "@/hooks/use-action";
-import { useFormats, useNow } from "@/hooks/use-time";
+import { useDateWords } from "@/hooks/use-time";
 import type { OpenDraft } from "@/lib/notes/drafts";
 import { isTemplateKey, type NoteItem } from "@/lib/notes/items";
 import type { PlannedItem } from "@/lib/notes/plan";
 import { noteEngine } from "@/runtime/note-engine";
 import { taskEngine } from "@/runtime/tasks";
-import { showToast } from "@/runtime/toast";
+import { showUndo } from "@/runtime/toast";
 
 import { ItemTitle } from "./item-title";
 
@@ -32,8 +32,7 @@ interface ActionItemCardProps {
 
 export function ActionItemCard({ draft, shown, planned }: ActionItemCardProps) {
   const { item, task, title, dueAt, armed } = planned;
-  const now = useNow();
-  const formats = useFormats();
+  const { now, moment } = useDateWords();
   const [picking, setPicking] = useState(false);
   // The tick shows at once, and gives way when the task list has caught up.
   const [tapped, setTapped] = useState<boolean | null>(null);
@@ -44,8 +43,7 @@ export function ActionItemCard({ draft, shown, planned }: ActionItemCardProps) {
     const removed = on
       ? await noteEngine.addItems(draft, shown, [item.key])
       : await noteEngine.dropItem(draft, shown, item.key);
-    if (removed)
-      showToast({ message: "Task removed", action: { label: "Undo", run: () => taskEngine.restore(removed) } });
+    if (removed) showUndo("Task removed", () => taskEngine.restore(removed));
     return true;
   });
   const correct = useAction(async (fix: { title?: string; dueAt?: Date }) => {
@@ -59,7 +57,7 @@ export function ActionItemCard({ draft, shown, planned }: ActionItemCardProps) {
     if (!(await toggle.run(on))) setTapped(null);
   }
 
-  const when = dueAt ? formats.moment(dueAt, now) + (dueAt <= now && !task ? " (passed)" : "") : "Add a time";
+  const when = dueAt ? moment(dueAt) + (dueAt <= now && !task ? " (passed)" : "") : "Add a time";
   const standing = standingOf(planned);
   const kind = TASK_TYPES[task?.type ?? item.kind];
   return (

@@ -12,7 +12,7 @@ import type { Task } from "@/drizzle/schema";
 import { useAction } from "@/hooks/use-action";
 import type { NoteView } from "@/hooks/use-note-plan";
 import { useOpenCallbacksTo } from "@/hooks/use-tasks";
-import { useFormats, useNow } from "@/hooks/use-time";
+import { useDateWords } from "@/hooks/use-time";
 import type { Undo } from "@/lib/notes/callbacks";
 import type { OpenDraft } from "@/lib/notes/drafts";
 import { isOwnCall } from "@/lib/notes/plan";
@@ -34,8 +34,7 @@ export function CallbackSection({
   startPicking,
 }: { draft: OpenDraft; view: NoteView } & CallbackOptions) {
   const { callback, writtenTime, items } = view.plan;
-  const now = useNow();
-  const formats = useFormats();
+  const { moment } = useDateWords();
   const [picking, setPicking] = useState(startPicking ?? false);
   const [last, setLast] = useState<{ undo: Undo } | null>(null);
   const [kept, setKept] = useState<string[]>([]);
@@ -66,7 +65,7 @@ export function CallbackSection({
   const written = writtenTime && (
     <TimeChoice
       label="As written"
-      time={formats.moment(writtenTime, now)}
+      time={moment(writtenTime)}
       on={writtenTime.getTime() === dueAt?.getTime()}
       onPress={() => set.run(writtenTime)}
       className="grow basis-[45%]"
@@ -93,7 +92,7 @@ export function CallbackSection({
           tone="success"
           icon="alarm-on"
           title={callback.title}
-          message={callback.dueAt ? `Callback set for ${formats.moment(callback.dueAt, now)}` : "Pick a time for it."}
+          message={callback.dueAt ? `Callback set for ${moment(callback.dueAt)}` : "Pick a time for it."}
           action={last ? { label: "Undo", onPress: undo.run } : undefined}
         />
       )}

@@ -8,9 +8,9 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import type { Task } from "@/drizzle/schema";
 import { useAction } from "@/hooks/use-action";
-import { useFormats, useNow } from "@/hooks/use-time";
+import { useDateWords } from "@/hooks/use-time";
 import { taskEngine } from "@/runtime/tasks";
-import { showToast } from "@/runtime/toast";
+import { showUndo } from "@/runtime/toast";
 
 interface EarlierCallbackProps {
   task: Task;
@@ -22,12 +22,11 @@ interface EarlierCallbackProps {
 
 /** Voicemail also connects, so a call never closes its callback without asking. */
 export function EarlierCallback({ task, newTime, onMove, onKeep }: EarlierCallbackProps) {
-  const now = useNow();
-  const formats = useFormats();
+  const { now, moment } = useDateWords();
   const [picking, setPicking] = useState(false);
   const complete = useAction(async () => {
     await taskEngine.complete(task.id);
-    showToast({ message: "Callback marked done", action: { label: "Undo", run: () => taskEngine.reopen(task.id) } });
+    showUndo("Callback marked done", () => taskEngine.reopen(task.id));
   });
 
   function pick(at: Date) {
@@ -44,7 +43,7 @@ export function EarlierCallback({ task, newTime, onMove, onKeep }: EarlierCallba
             {task.title}
           </Text>
           <Text variant="detail" className="text-ink">
-            Already open{task.dueAt && ` · ${formats.moment(task.dueAt, now)}`}
+            Already open{task.dueAt && ` · ${moment(task.dueAt)}`}
           </Text>
         </View>
       </View>

@@ -14,7 +14,7 @@ import { useAction } from "@/hooks/use-action";
 import { useWriteUpQueue } from "@/hooks/use-calls";
 import { useShownName } from "@/hooks/use-contacts";
 import { useHomeRegion } from "@/hooks/use-region";
-import { useFormats, useNow } from "@/hooks/use-time";
+import { useDateWords } from "@/hooks/use-time";
 import { partyTitle, type Party } from "@/lib/contacts/party";
 import { callEngine } from "@/runtime/calls";
 
@@ -24,8 +24,7 @@ export function WriteUpQueue({ className }: { className?: string }) {
   const [listing, setListing] = useState(false);
   const region = useHomeRegion();
   const shownName = useShownName();
-  const formats = useFormats();
-  const now = useNow();
+  const { moment } = useDateWords();
   const skip = useAction(async (ids: string[]) => {
     if (ids.length === waiting.length) setListing(false);
     for (const id of ids) await callEngine.finishWriteUp(id);
@@ -62,7 +61,7 @@ export function WriteUpQueue({ className }: { className?: string }) {
                 detail={
                   <>
                     <CallFacts call={call} />
-                    <Text variant="hint">{formats.moment(call.startedAt, now)}</Text>
+                    <Text variant="hint">{moment(call.startedAt)}</Text>
                   </>
                 }
                 leading={<Avatar name={shownName(call)} photoUri={call.photoUri} />}

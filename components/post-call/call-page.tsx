@@ -8,7 +8,7 @@ import { Text } from "@/components/ui/text";
 import { useCallNote } from "@/hooks/use-call-note";
 import { usePlaceCall } from "@/hooks/use-place-call";
 import { useHomeRegion } from "@/hooks/use-region";
-import { useFormats, useNow } from "@/hooks/use-time";
+import { useDateWords } from "@/hooks/use-time";
 import type { ShownCall } from "@/lib/calls/records";
 import { wentUnanswered } from "@/lib/notes/callbacks";
 import { formatNumber } from "@/lib/numbers/engine";
@@ -17,7 +17,7 @@ import { CallHeading, NoSuchCall } from "./call-heading";
 
 function CallTime({ call: { startedAt, name, number } }: { call: ShownCall }) {
   const region = useHomeRegion();
-  const when = useFormats().moment(startedAt, useNow());
+  const when = useDateWords().moment(startedAt);
   return <Text variant="detail">{name && number ? `${when} · ${formatNumber(number, region)}` : when}</Text>;
 }
 

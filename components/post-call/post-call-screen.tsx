@@ -10,6 +10,7 @@ import { callEngine } from "@/runtime/calls";
 
 import { CallHeading, EarlyHeading, NoSuchCall } from "./call-heading";
 import { PreviousNote } from "./previous-note";
+import { StrayTapShield } from "./stray-tap-shield";
 
 export function PostCallScreen({ callId }: { callId: string }) {
   const opened = useCallNote(callId);
@@ -19,20 +20,23 @@ export function PostCallScreen({ callId }: { callId: string }) {
   const data = opened.earlyDraft ? { call: undefined, draft: opened.earlyDraft } : opened.data;
 
   return (
-    <NotePage title="After the call" draft={data?.draft} onSave={() => callEngine.finishWriteUp(callId)}>
-      <Loaded query={{ ...opened, data }}>
-        {(found) =>
-          found ? (
-            <ScrollBody className="gap-3 pt-3">
-              {found.call ? <CallHeading call={found.call} /> : <EarlyHeading party={found.draft.get().party} />}
-              <PreviousNote draft={found.draft} />
-              <NoteEditor draft={found.draft} justEnded unanswered={found.call && wentUnanswered(found.call)} />
-            </ScrollBody>
-          ) : (
-            <NoSuchCall />
-          )
-        }
-      </Loaded>
-    </NotePage>
+    <>
+      <NotePage title="After the call" draft={data?.draft} onSave={() => callEngine.finishWriteUp(callId)}>
+        <Loaded query={{ ...opened, data }}>
+          {(found) =>
+            found ? (
+              <ScrollBody className="gap-3 pt-3">
+                {found.call ? <CallHeading call={found.call} /> : <EarlyHeading party={found.draft.get().party} />}
+                <PreviousNote draft={found.draft} />
+                <NoteEditor draft={found.draft} justEnded unanswered={found.call && wentUnanswered(found.call)} />
+              </ScrollBody>
+            ) : (
+              <NoSuchCall />
+            )
+          }
+        </Loaded>
+      </NotePage>
+      <StrayTapShield />
+    </>
   );
 }

@@ -3,7 +3,7 @@ import { Pressable } from "react-native";
 
 import { Text } from "@/components/ui/text";
 import { useLastNote } from "@/hooks/use-notes";
-import { useFormats, useNow } from "@/hooks/use-time";
+import { useDateWords } from "@/hooks/use-time";
 import type { OpenDraft } from "@/lib/notes/drafts";
 import { noteLine } from "@/lib/notes/types";
 
@@ -12,8 +12,7 @@ export function PreviousNote({ draft }: { draft: OpenDraft }) {
   const { party, id } = draft.get();
   const note = useLastNote(party, id).data;
   const [whole, setWhole] = useState(false);
-  const now = useNow();
-  const formats = useFormats();
+  const { day } = useDateWords();
   if (!note) return null;
   return (
     <Pressable
@@ -24,7 +23,7 @@ export function PreviousNote({ draft }: { draft: OpenDraft }) {
     >
       <Text variant="detail" numberOfLines={whole ? undefined : 2} className="text-ink">
         <Text variant="detail" className="font-semibold text-violet-ink">
-          Last time · {formats.day(note.createdAt, now)}
+          Last time · {day(note.createdAt)}
           {"  "}
         </Text>
         {noteLine(note)}

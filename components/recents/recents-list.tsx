@@ -4,14 +4,14 @@ import { router } from "expo-router";
 import { ListHeading } from "@/components/ui/list-row";
 import { EmptyState, Loaded } from "@/components/ui/states";
 import { useRecents } from "@/hooks/use-recents";
-import { useFormats, useNow } from "@/hooks/use-time";
+import { useDateWords } from "@/hooks/use-time";
 import { withDayHeadings } from "@/lib/recents/days";
 import type { ListedCall } from "@/lib/recents/queries";
 
 import { CallRow } from "./call-row";
 
 function DayHeading({ day }: { day: Date }) {
-  return <ListHeading>{useFormats().day(day, useNow())}</ListHeading>;
+  return <ListHeading>{useDateWords().day(day)}</ListHeading>;
 }
 
 function CallsByDay({ calls, loadMore }: { calls: ListedCall[]; loadMore: () => void }) {

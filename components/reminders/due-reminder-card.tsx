@@ -10,12 +10,12 @@ import { useAction } from "@/hooks/use-action";
 import { usePlaceCall } from "@/hooks/use-place-call";
 import { useNoteBehind } from "@/hooks/use-reminders";
 import { useTask } from "@/hooks/use-tasks";
-import { useFormats, useNow } from "@/hooks/use-time";
+import { useDateWords } from "@/hooks/use-time";
 import type { NamedTask } from "@/lib/tasks/queries";
 import { SNOOZE_MINUTES, type SnoozeMinutes } from "@/lib/tasks/types";
 import { reminderEngine } from "@/runtime/reminders";
 import { taskEngine } from "@/runtime/tasks";
-import { showToast } from "@/runtime/toast";
+import { showUndo } from "@/runtime/toast";
 
 import { ScheduleSheet } from "./schedule-sheet";
 
@@ -47,13 +47,12 @@ function Postpone({ task, dueAt }: { task: NamedTask; dueAt: Date }) {
 }
 
 function PromiseCard({ task, dueAt }: { task: NamedTask; dueAt: Date }) {
-  const now = useNow();
-  const formats = useFormats();
+  const { now, moment } = useDateWords();
   const placeCall = usePlaceCall();
   const note = useNoteBehind(task).data ?? task.context;
   const complete = useAction(async () => {
     if (!(await taskEngine.complete(task.id))) return;
-    showToast({ message: "Marked as done", action: { label: "Undo", run: () => taskEngine.reopen(task.id) } });
+    showUndo("Marked as done", () => taskEngine.reopen(task.id));
   });
   const { number, simSlot } = task;
   const isDue = dueAt <= now;
@@ -70,7 +69,7 @@ function PromiseCard({ task, dueAt }: { task: NamedTask; dueAt: Date }) {
         />
         <View className="flex-1">
           <Text variant="heading">{task.title}</Text>
-          <Text role="status" variant="detail">{`${lead} ${formats.moment(dueAt, now)}`}</Text>
+          <Text role="status" variant="detail">{`${lead} ${moment(dueAt)}`}</Text>
         </View>
       </View>
       {note ? (

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 
 import { OptionGroup, OptionInfo, OptionLink, OptionSwitch } from "@/components/ui/options";
 import { Segmented } from "@/components/ui/segmented";
-import { useSims } from "@/hooks/use-calls";
+import { useSims } from "@/hooks/use-phone-access";
 import { changeSettings, useSetting } from "@/hooks/use-settings";
 
 const SIM_CHOICES = [

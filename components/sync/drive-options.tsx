@@ -6,7 +6,7 @@ import { useAction } from "@/hooks/use-action";
 import { usePremium } from "@/hooks/use-premium";
 import { changeSettings, useSetting } from "@/hooks/use-settings";
 import { useIsSyncBusy, useSyncNow, type Drive } from "@/hooks/use-sync";
-import { useFormats, useNow } from "@/hooks/use-time";
+import { useDateWords } from "@/hooks/use-time";
 import { syncEngine } from "@/runtime/sync";
 
 const LOCAL_NOTICE =
@@ -14,10 +14,9 @@ const LOCAL_NOTICE =
 
 function useStatus(onDrive: boolean): string {
   const lastSyncAt = useSetting("lastSyncAt");
-  const formats = useFormats();
-  const now = useNow();
+  const { moment } = useDateWords();
   if (lastSyncAt === null) return onDrive ? "Not synced yet" : "No copy made yet";
-  return `${onDrive ? "Last synced" : "Last copy"}: ${formats.moment(new Date(lastSyncAt), now)}`;
+  return `${onDrive ? "Last synced" : "Last copy"}: ${moment(new Date(lastSyncAt))}`;
 }
 
 export function DriveOptions({ host, account, signedIn, onSignedOut }: Drive & { onSignedOut: () => unknown }) {

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { ConfirmSheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
-import { useFormats, useNow } from "@/hooks/use-time";
+import { useDateWords } from "@/hooks/use-time";
 import type { Manifest } from "@/lib/backup/body";
 import { countOf } from "@/lib/text/count";
 
@@ -21,13 +21,12 @@ interface RestoreSheetProps {
 }
 
 export function RestoreSheet({ manifest, ...sheet }: RestoreSheetProps) {
-  const formats = useFormats();
-  const now = useNow();
+  const { moment } = useDateWords();
   const rowsIn = (table: string) => manifest.tables.find(({ name }) => name === table)?.rows ?? 0;
   return (
     <ConfirmSheet title="Restore this backup?" confirmLabel="Replace my data" destructive {...sheet}>
       <Card className="gap-2">
-        <Text variant="name">{formats.moment(new Date(manifest.createdAt), now)}</Text>
+        <Text variant="name">{moment(new Date(manifest.createdAt))}</Text>
         <View className="flex-row flex-wrap">
           {SHOWN_TABLES.map(([table, noun]) => (
             <Text key={table} className="w-1/2">

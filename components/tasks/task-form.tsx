@@ -11,7 +11,7 @@ import type { Task } from "@/drizzle/schema";
 import { useLeaveGuard } from "@/hooks/use-leave-guard";
 import { useTaskActions } from "@/hooks/use-task-actions";
 import { useTaskForm } from "@/hooks/use-task-form";
-import { useFormats, useNow } from "@/hooks/use-time";
+import { useDateWords } from "@/hooks/use-time";
 import type { Party } from "@/lib/contacts/party";
 
 import { ContactField, DueField, TitleField, TypeFields } from "./task-fields";
@@ -38,8 +38,7 @@ export function TaskForm({ task, party }: { task: Task | null; party: Party }) {
   const { isDirty } = useFormState({ control: form.control });
   const guard = useLeaveGuard(isDirty && !finished);
   const { remove } = useTaskActions();
-  const formats = useFormats();
-  const now = useNow();
+  const { moment } = useDateWords();
   useEffect(() => void (finished && goBack()), [finished]);
 
   const deleteButton = task && (
@@ -67,7 +66,7 @@ export function TaskForm({ task, party }: { task: Task | null; party: Party }) {
       {earlierCallback?.dueAt && (
         <Sheet title="A callback is already set" onClose={dismissEarlier}>
           <Text className="text-muted">
-            {earlierCallback.title} · {formats.moment(earlierCallback.dueAt, now)}
+            {earlierCallback.title} · {moment(earlierCallback.dueAt)}
           </Text>
           <Button label="Move it to the new time" onPress={() => moveEarlier.run(earlierCallback.id)} />
           <Button look="tinted" label="Keep both" onPress={keepBoth.run} />

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import { section, SectionedList } from "@/components/ui/sectioned-list";
 import { EmptyState, Loaded } from "@/components/ui/states";
 import { useAgenda } from "@/hooks/use-agenda";
-import { useFormats, useNow } from "@/hooks/use-time";
+import { useDateWords } from "@/hooks/use-time";
 import { groupAgenda, type TaskFilter } from "@/lib/tasks/agenda";
 
 import { TaskRow } from "./task-row";
@@ -23,17 +23,14 @@ function NoTasks({ filter }: { filter: TaskFilter }) {
 }
 
 export function TaskList({ filter }: { filter: TaskFilter }) {
-  const now = useNow();
-  const formats = useFormats();
+  const { now, day } = useDateWords();
   const { query, loadMore } = useAgenda(filter, now);
   return (
     <Loaded query={query}>
       {(agenda) => {
         if (agenda.length === 0) return <NoTasks filter={filter} />;
         const rows = groupAgenda(agenda, now).flatMap(({ heading, tasks }) =>
-          section(heading instanceof Date ? formats.day(heading, now) : heading, tasks, (task) => (
-            <TaskRow task={task} />
-          )),
+          section(heading instanceof Date ? day(heading) : heading, tasks, (task) => <TaskRow task={task} />),
         );
         return <SectionedList rows={rows} onEndReached={loadMore} />;
       }}

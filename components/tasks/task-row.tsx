@@ -13,7 +13,7 @@ import { useShownName } from "@/hooks/use-contacts";
 import { usePlaceCall } from "@/hooks/use-place-call";
 import { useHomeRegion } from "@/hooks/use-region";
 import { useTaskActions } from "@/hooks/use-task-actions";
-import { useFormats, useNow } from "@/hooks/use-time";
+import { useDateWords } from "@/hooks/use-time";
 import { partyTitle } from "@/lib/contacts/party";
 import { isOverdue } from "@/lib/tasks/agenda";
 
@@ -21,8 +21,7 @@ import { TaskMenu } from "./task-menu";
 import { TASK_TYPES } from "./task-types";
 
 function TaskDetail({ task, who }: { task: Task; who: string | null }) {
-  const now = useNow();
-  const formats = useFormats();
+  const { now, moment } = useDateWords();
   const { word, tone } = TASK_TYPES[task.type];
   return (
     <>
@@ -34,7 +33,7 @@ function TaskDetail({ task, who }: { task: Task; who: string | null }) {
       <View className="mt-0.5 flex-row flex-wrap gap-1">
         {task.dueAt && (
           <Tag
-            label={formats.moment(task.dueAt, now)}
+            label={moment(task.dueAt)}
             icon={task.priority === "high" ? "notifications-active" : "schedule"}
             tone={isOverdue(task, now) ? "error" : "slate"}
           />

@@ -1,4 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useForm } from "react-hook-form";
 import { View } from "react-native";
 
@@ -8,7 +8,7 @@ import { Sheet } from "@/components/ui/sheet";
 import { useAction } from "@/hooks/use-action";
 import { templateRules, type Template } from "@/lib/templates/types";
 import { templateEngine } from "@/runtime/templates";
-import { showToast } from "@/runtime/toast";
+import { showUndo } from "@/runtime/toast";
 
 const FIELDS = [
   { name: "name", label: "Name", placeholder: "Deposit taken" },
@@ -25,7 +25,7 @@ interface TemplateSheetProps {
 
 export function TemplateSheet({ template, all, onClose }: TemplateSheetProps) {
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(templateRules(all.filter(({ id }) => id !== template?.id))),
+    resolver: standardSchemaResolver(templateRules(all.filter(({ id }) => id !== template?.id))),
     defaultValues: {
       name: template?.name ?? "",
       nextStep: template?.nextStep ?? "",
@@ -36,7 +36,7 @@ export function TemplateSheet({ template, all, onClose }: TemplateSheetProps) {
   const remove = useAction(async (removed: Template) => {
     await templateEngine.remove(removed.id);
     onClose();
-    showToast({ message: "Template removed", action: { label: "Undo", run: () => templateEngine.restore(removed) } });
+    showUndo("Template removed", () => templateEngine.restore(removed));
   });
 
   const footer = (

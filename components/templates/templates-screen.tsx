@@ -1,8 +1,9 @@
 import { useState } from "react";
 import { ScrollView } from "react-native";
 
-import { Button, IconButton } from "@/components/ui/button";
+import { Button } from "@/components/ui/button";
 import { ListRow } from "@/components/ui/list-row";
+import { ReorderButtons } from "@/components/ui/reorder-buttons";
 import { Page } from "@/components/ui/screen";
 import { EmptyState, Loaded } from "@/components/ui/states";
 import { Text } from "@/components/ui/text";
@@ -29,22 +30,7 @@ function TemplateList({ all, onEdit }: { all: Template[]; onEdit: (template: Tem
       {all.map((template, index) => {
         const { id, name, nextStep, delayDays } = template;
         const arrows = (
-          <>
-            <IconButton
-              icon="arrow-upward"
-              tone="slate"
-              label={`Move ${name} up`}
-              disabled={index === 0}
-              onPress={() => move.run(id, -1)}
-            />
-            <IconButton
-              icon="arrow-downward"
-              tone="slate"
-              label={`Move ${name} down`}
-              disabled={index === all.length - 1}
-              onPress={() => move.run(id, 1)}
-            />
-          </>
+          <ReorderButtons name={name} index={index} count={all.length} onMove={(by) => move.run(id, by)} />
         );
         const detail = (
           <Text variant="detail">{`${nextStep} · ${delayDays === 1 ? "next day" : `in ${delayDays} days`}`}</Text>

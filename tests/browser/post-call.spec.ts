@@ -284,6 +284,27 @@ test.describe("when the screen was drawn during the call", () => {
     await expect(page.getByRole("checkbox")).toHaveCount(1);
   });
 
+  test("a second tap meant for End call does not press Save", async ({ page, phone }) => {
+    await page.setViewportSize({ width: 360, height: 640 });
+    await phone.answer();
+    await drawnAhead(page);
+    const { x, y, width, height } = await phone.button("End call").boundingBox();
+    // In the page, so that the second tap comes in the first frame that holds Save, however slow the machine.
+    const tapped = await page.evaluate(
+      async (point) => {
+        const under = () => document.elementFromPoint(...point);
+        under().click();
+        while (!document.querySelector('[aria-label="Save"]').checkVisibility())
+          await new Promise(requestAnimationFrame);
+        return under().closest("[aria-label]")?.ariaLabel ?? null;
+      },
+      [x + width / 2, y + height * 0.6],
+    );
+    expect(tapped).toBeNull();
+    await phone.button("Save").click();
+    await expect(phone.tab("Dialer")).toBeVisible();
+  });
+
   test("one that never opened is not mistaken for the next call's", async ({ page, phone }) => {
     await phone.answer();
     await drawnAhead(page);
