@@ -1,4 +1,5 @@
-import { useContext, useEffect, useRef, useState } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useRef, useState } from "react";
 
 import { createTranscriber } from "@/lib/dictation/transcriber";
 import type { DictationBar } from "@/lib/dictation/types";
@@ -9,7 +10,6 @@ import { onForeground } from "@/runtime/phone/foreground";
 import { onInterruption } from "@/runtime/interruptions";
 
 import { useAction } from "./use-action";
-import { ScreenInView } from "./use-records";
 
 const IN_A_CALL = "The call is using the microphone. Dictate when it has ended.";
 
@@ -19,7 +19,7 @@ export function useDictation(draft: OpenDraft) {
   const [listening, setListening] = useState(false);
   const [fault, setFault] = useState<string>();
   const ended = useRef(false);
-  const inView = useContext(ScreenInView);
+  const inView = useIsFocused();
 
   useEffect(() => {
     const check = () => dictation.findBar().then(setBar, () => setBar("phone"));

@@ -1,10 +1,9 @@
-import { useContext, useEffect } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect } from "react";
 
 import { isEmptyNote } from "@/lib/notes/types";
 import { screenInView } from "@/runtime/navigation";
 import { drafts } from "@/runtime/notes";
-
-import { ScreenInView } from "./use-records";
 
 function isUntouched(callId: string): boolean {
   const note = drafts.peek(callId)?.get();
@@ -13,7 +12,7 @@ function isUntouched(callId: string): boolean {
 
 /** A post-call screen with nothing on it gives way to the next call's, so they never pile up. Its call stays in the queue. */
 export function useGivingWay(callId: string): void {
-  const inView = useContext(ScreenInView);
+  const inView = useIsFocused();
   useEffect(() => {
     if (!inView) return;
     const givesWayTo = (path: string) =>

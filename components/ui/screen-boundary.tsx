@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useDeferredValue, useEffect, useRef, type ReactNode } from "react";
 import { View } from "react-native";
 
-import { ScreenInView } from "@/hooks/use-records";
+import { QueriesAwake } from "@/hooks/use-records";
 import { showToast } from "@/runtime/toast";
 
 import { cn } from "./cn";
@@ -21,14 +21,14 @@ function ScreenBoundary({ children }: { children: ReactNode }) {
   const inView = useIsFocused();
   useToastOfScreen(inView);
   // The screen is shown first, and its queries start or rest a frame later.
-  const readsOn = useDeferredValue(inView);
+  const awake = useDeferredValue(inView);
   return (
-    <ScreenInView value={readsOn}>
+    <QueriesAwake value={awake}>
       {/* In a browser, the controls of a tab that is only covered could still be reached by keyboard. */}
       <View className={cn("flex-1 bg-page", !inView && "web:[content-visibility:hidden]")}>
         <ErrorGuard>{children}</ErrorGuard>
       </View>
-    </ScreenInView>
+    </QueriesAwake>
   );
 }
 
