@@ -7,6 +7,7 @@ import { emptyFolder, filesUnder, runOrThrow } from "./support/tools";
 const HERMES_MAGIC = "c61fbc03c103191f";
 
 let bytecode: Buffer;
+let paths: string[];
 let ownSources: Map<string, string>;
 
 beforeAll(() => {
@@ -14,7 +15,7 @@ beforeAll(() => {
   runOrThrow("node", ["scripts/expo.mjs", "export", "--platform", "android", "--source-maps", "--output-dir", folder]);
   const [bundle] = filesUnder(folder, ".hbc");
   bytecode = readFileSync(bundle);
-  const paths: string[] = JSON.parse(read(`${bundle}.map`)).sources.map((path) => path.replace(/^\//, ""));
+  paths = JSON.parse(read(`${bundle}.map`)).sources.map((path) => path.replace(/^\//, ""));
   const own = paths.filter((path) => !path.includes("node_modules/") && /\.tsx?$/.test(path));
   ownSources = new Map(own.map((path) => [path, read(path)]));
   process.stdout.write(`The Android bundle is ${(bytecode.length / 1e6).toFixed(2)} MB of Hermes bytecode.\n`);
@@ -40,4 +41,9 @@ test("it holds nothing of the simulated phone, its sample data or the tests", ()
 test("it registers the root that the call activity shows", () => {
   const [, root] = /REACT_ROOT = "(\w+)"/.exec(sourcesOf("telecom").map(read).join());
   expect([...ownSources.values()].join()).toContain(`registerComponent("${root}"`);
+});
+
+test("it needs nothing that was left out: the old renderer, and the icons of the router's native tabs", () => {
+  expect(paths.filter((path) => /ReactNativeRenderer|expo-symbols|NativeBottomTabsNavigator/.test(path))).toEqual([]);
+  expect(paths.filter((path) => path.endsWith("ReactFabric-prod.js"))).toHaveLength(1);
 });

@@ -1,11 +1,11 @@
 import { resolve } from "node:path";
 import { defineConfig } from "vitest/config";
 
-const root = resolve(import.meta.dirname, "../..");
+import base from "../../vitest.config.mjs";
 
 export default defineConfig({
-  root,
-  resolve: { alias: [{ find: /^@\//, replacement: `${root}/` }] },
+  ...base,
+  root: resolve(import.meta.dirname, "../.."),
   test: {
     include: ["tests/native/*.test.ts"],
     // The compiler and the bundler each use every core.
