@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 import { useEffect } from "react";
+import { Platform } from "react-native";
 
 import { CallChrome } from "@/components/calls/call-chrome";
 import { PostCallWarmUp } from "@/components/post-call/post-call-warm-up";
@@ -13,6 +14,9 @@ import { startApp } from "@/runtime/start";
 /** A page opened by a link has the tabs behind it. */
 export const unstable_settings = { anchor: "(tabs)" };
 
+/** A browser takes an opaquely covered screen out of layout, and its list would lose its place and draw every row. */
+const presentation = Platform.OS === "web" ? "transparentModal" : "card";
+
 function Screens() {
   const { page } = useNeutrals();
   useEffect(() => void startApp(), []);
@@ -22,7 +26,7 @@ function Screens() {
     <CallChrome>
       <Stack
         screenLayout={screenLayout}
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: page } }}
+        screenOptions={{ headerShown: false, presentation, contentStyle: { backgroundColor: page } }}
       />
       <PostCallWarmUp />
     </CallChrome>

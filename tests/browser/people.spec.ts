@@ -102,3 +102,20 @@ test("an open Recents shows a callback's mark, and a withheld caller who cannot 
   await expect(row(page, "Number withheld")).toContainText(/Missed.*Unknown/);
   await expect(phone.button("Call Number withheld")).toHaveCount(0);
 });
+
+test("a long list keeps its place, and draws no more rows, while a page covers it", async ({ page, phone }) => {
+  const contacts = Array.from({ length: 400 }, (_, index) => ({
+    givenName: "Ada",
+    familyName: `Baker ${index}`,
+    phones: [`+1 415 555 ${1000 + index}`],
+  }));
+  await phone.start({ contacts: [...contacts, MARA] });
+  await phone.tab("Contacts").click();
+  await phone.button("Q").click();
+  const mara = page.getByRole("button", { name: /^Mara Quill/ });
+  await mara.click();
+  await expect(phone.button("Add note")).toBeVisible();
+  await phone.button("Back").click();
+  await expect(mara).toBeInViewport();
+  expect(await page.getByText(/^Ada Baker/).count()).toBeLessThan(100);
+});
