@@ -1,4 +1,4 @@
-import * as auth from "expo-auth-session";
+import { AuthRequest, exchangeCodeAsync, makeRedirectUri, refreshAsync, TokenError } from "expo-auth-session";
 import { maybeCompleteAuthSession } from "expo-web-browser";
 import { fetch } from "expo/fetch";
 
@@ -15,10 +15,10 @@ export function connectDrive(config: DriveConfig, secrets: Secrets, newId: () =>
   // In a browser the redirect loads the app in the sign-in window, which has to hand the code back.
   maybeCompleteAuthSession();
   const account = createDriveAccount({
-    auth,
+    auth: { AuthRequest, exchangeCodeAsync, refreshAsync, TokenError },
     config,
     secrets,
-    redirectUri: auth.makeRedirectUri({ path: RETURN_PATH }),
+    redirectUri: makeRedirectUri({ path: RETURN_PATH }),
   });
   return { account, service: createWebDavDrive({ fetch, folderUrl: config.folderUrl, tokens: account, newId }) };
 }

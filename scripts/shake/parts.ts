@@ -58,10 +58,13 @@ function assignedName(node: t.Node, scope: Scope): string | undefined {
 function constantBehind(definition: t.CallExpression, scope: Scope): Part["constant"] {
   const binding = scope.getOwnBinding(syntax.returnedVariable(definition) ?? "");
   const declaration = binding?.path.parentPath;
-  if (!binding?.constant || !declaration?.isVariableDeclaration()) return undefined;
+  if (!binding?.constant || !declaration) return undefined;
+  const { name } = binding.identifier;
+  if (binding.path.isFunctionDeclaration()) return { name, setAt: spanOf(definition).start };
+  if (!declaration.isVariableDeclaration()) return undefined;
   const isLast = declaration.node.declarations.at(-1) === binding.path.node;
   const isTopLevel = declaration.parentPath.parent === scope.block;
-  return isLast && isTopLevel ? { name: binding.identifier.name, setAt: spanOf(declaration.node).end } : undefined;
+  return isLast && isTopLevel ? { name, setAt: spanOf(declaration.node).end } : undefined;
 }
 
 /** Splits a top-level statement. Whatever is not recognised runs on load, and so is always kept. */

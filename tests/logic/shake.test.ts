@@ -94,6 +94,11 @@ describe("keeps", () => {
         `#1.b()`,
         `${ES} exports.b = b; /*@__NO_SIDE_EFFECTS__*/ function a() {} function say() { log(1); } function b() { say(); say(); }`,
       ],
+      "a function that a cycle calls before its module has finished": [
+        `#1`,
+        `${ES} ${getter("default", "a")} #2; function a() { return 1; }`,
+        `log(#1.default())`,
+      ],
       "a live binding": [
         `#1.bump(); log(#1.count)`,
         `${ES} ${getter("count")} exports.bump = bump; var count = 0; function bump() { count++; }`,
