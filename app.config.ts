@@ -42,6 +42,7 @@ const config: ExpoConfig = {
     ["expo-build-properties", { android: { minSdkVersion: 30 } }],
     "./plugins/with-nothing-leaving",
     "./plugins/with-loopback-http",
+    "./plugins/with-links-opened-once",
     ["expo-font", { android: { fonts: [{ fontFamily: "Inter", fontDefinitions: interFiles }, ICON_FILE] } }],
     [
       "expo-splash-screen",

@@ -1,5 +1,6 @@
-import { routeOfLink } from "@/lib/calls/links";
+import { requestedScreen } from "@/runtime/navigation";
 
-export function redirectSystemPath({ path, initial }: { path: string; initial: boolean }): string | null {
-  return routeOfLink(path) ?? (initial ? "/" : null);
+/** `followLinks` turns each link into a request. The router only starts on the one that is waiting. */
+export function redirectSystemPath({ initial }: { initial: boolean }): string | null {
+  return initial ? (requestedScreen.getState().path ?? "/") : null;
 }

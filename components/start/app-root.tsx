@@ -1,4 +1,4 @@
-import { createContext, useContext, useLayoutEffect, useState } from "react";
+import { createContext, useContext, useEffect, useLayoutEffect, useState } from "react";
 import { View } from "react-native";
 
 import { SafeAreaRoot } from "@/components/ui/safe-area";
@@ -9,7 +9,7 @@ import { useSystemScheme } from "@/hooks/use-theme";
 import { useThumbDown } from "@/hooks/use-thumb-down";
 
 import { FirstKeypad } from "./first-keypad";
-import { loadRest, opensOnDialer } from "./launch";
+import { followLinks, loadRest, opensOnDialer } from "./launch";
 
 const OnDrawn = createContext(() => {});
 
@@ -23,6 +23,7 @@ function KeypadThenRoutes() {
   const scheme = useSystemScheme();
   const onboarded = useSetting("onboarded");
   const [keypadFirst] = useState(() => onboarded && opensOnDialer());
+  useEffect(() => followLinks(), []);
   const rest = useLoadedLater(loadRest);
   const [routesDrawn, setRoutesDrawn] = useState(false);
   // Taking the keypad away in the middle of a press would lose the press.
@@ -30,7 +31,8 @@ function KeypadThenRoutes() {
   const covered = keypadFirst && (!routesDrawn || thumbIsDown);
   return (
     <Theme scheme={scheme}>
-      <View aria-hidden={covered} className="flex-1">
+      {/* Android would drop this view once it is uncovered, and detach every screen to move it up. */}
+      <View aria-hidden={covered} collapsable={false} className="flex-1">
         <OnDrawn value={() => setRoutesDrawn(true)}>{rest && <rest.Routes />}</OnDrawn>
       </View>
       {covered && (

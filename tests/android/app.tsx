@@ -13,6 +13,7 @@ import { db } from "@/runtime/context";
 import { settings } from "@/runtime/settings";
 
 import { seedPhone } from "../support/seed";
+import { latestLink } from "./latest-link";
 
 // Waiting steps the fake clock, so a slow machine cannot use this time up.
 configure({ asyncUtilTimeout: 5000 });
@@ -57,7 +58,20 @@ export const setUpPhone = () => (filling ??= fillPhone());
 /** Starts a root that index.ts registered, as Android's activity does, with the link that it was opened by. */
 export function launch(name, link = null) {
   Linking.getInitialURL.mockResolvedValue(link);
+  if (link) latestLink.url = link;
   AppRegistry.runApplication(name, { rootTag: 1 });
+}
+
+const linkListeners = new Set();
+Linking.addEventListener.mockImplementation((_type, listener) => {
+  linkListeners.add(listener);
+  return { remove: () => linkListeners.delete(listener) };
+});
+
+/** A link for an activity that already exists. Only those who are listening at this moment hear of it. */
+export function sendLink(url) {
+  latestLink.url = url;
+  linkListeners.forEach((listener) => listener({ url }));
 }
 
 export const open = (path) => act(async () => router.navigate(path));

@@ -16,6 +16,14 @@ jest.mock("expo-notifications", () => ({
   ...mockPhone().simulatedReminders.notifications,
   registerTaskAsync: jest.fn(async () => null),
 }));
+jest.mock("expo-linking", () => {
+  const { latestLink } = jest.requireActual("./latest-link");
+  return {
+    ...jest.requireActual("expo-linking"),
+    getLinkingURL: () => latestLink.url,
+    clearInitialURL: () => (latestLink.url = null),
+  };
+});
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
 jest.mock("expo-background-task", () => ({ registerTaskAsync: async () => {}, unregisterTaskAsync: async () => {} }));
 jest.mock("expo-network", () => ({

@@ -72,6 +72,11 @@ describe("the app", () => {
     }
   });
 
+  test("drops the intent that Android repeats, before Expo reads it", () => {
+    const activity = read(join(project, "android/app/src/main/java/app/callmanager/dialer/MainActivity.kt"));
+    expect(activity).toMatch(/savedInstanceState != null[^]*setIntent\([^]*super\.onCreate\(null\)/);
+  });
+
   test("never starts Firebase", () => {
     const [application] = app.application;
     expect(namesOf(application.provider.filter(isRemoved))).toEqual([
