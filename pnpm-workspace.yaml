@@ -7,4 +7,3 @@ patchedDependencies:
   '@expo/metro-config': patches/@expo__metro-config.patch
   expo-router: patches/expo-router.patch
   expo-speech-recognition@3.1.3: patches/expo-speech-recognition@3.1.3.patch
-  react-native-gesture-handler: patches/react-native-gesture-handler.patch

@@ -101,7 +101,6 @@ export function startBundle(code, { sqlite, storage, modules }) {
   const expoModules = {
     ExpoCrypto: { randomUUID },
     ExpoLocalization: { getLocales: () => [{ languageTag: "en-US", regionCode: "US" }], getCalendars: () => [{}] },
-    ExpoFontLoader: { getLoadedFonts: () => ["material"] },
     ExpoSQLite: expoSqlite(sqlite),
     ...modules,
   };
