@@ -37,7 +37,10 @@ export function NotePage({ title, draft, actions, mainAction, onSave, children }
     </View>
   );
   return (
-    <View className={cn("flex-1", standsAside ? "pointer-events-none opacity-0 web:invisible" : "opacity-100")}>
+    <View
+      collapsable={false}
+      className={cn("flex-1", standsAside ? "pointer-events-none opacity-0 web:invisible" : "opacity-100")}
+    >
       <Page title={title} actions={actions} footer={footer}>
         {children}
       </Page>

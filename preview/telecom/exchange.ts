@@ -22,7 +22,9 @@ export function createExchange(handset: Handset, lookUp: CallerLookup) {
     const before = store.getState();
     const state: TelecomState = JSON.parse(JSON.stringify(before));
     step(state);
-    if (before.lines.length > 0 && state.lines.length === 0) afterLastCall(state);
+    const writeUp = state.writeUps.at(-1);
+    const finished = before.lines.length > 0 && state.lines.length === 0;
+    if (finished) afterLastCall(state);
     if (state.lines.length > 0 || !state.callScreenShowing) state.endedScreen = null;
     store.setState(state);
     // A phone also lists the call while its screen shows. Here that would put two Answer buttons on one page.
@@ -33,7 +35,7 @@ export function createExchange(handset: Handset, lookUp: CallerLookup) {
     await Promise.all([
       appended && events.emit("onJournalAppended"),
       events.emit("onSnapshot"),
-      backInApp && handset.resume(),
+      backInApp && handset.openApp(finished && writeUp ? `/post-call/${writeUp.id}` : undefined),
     ]);
   }
 

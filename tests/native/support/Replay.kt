@@ -80,7 +80,7 @@ private fun obey(verb: String, fields: List<String?>) {
     "sendTone" -> board.sendTone(first, second.orEmpty())
     "chooseSim" -> board.chooseSim(first, second!!)
     "continuePostDial" -> board.continuePostDial(first, second.toBoolean())
-    "closeCallScreen" -> device.closeCallScreen(toApp = false)
+    "closeCallScreen" -> device.closeCallScreen(link = null)
     "showCallScreen" -> board.returnToCall()
     "erase" -> board.erase()
     // These reach the switchboard only as what Android then reports.
