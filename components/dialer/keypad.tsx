@@ -1,5 +1,5 @@
 import { useRef } from "react";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { Pressable, useWindowDimensions, View, type GestureResponderEvent } from "react-native";
 
 import { cn } from "@/components/ui/cn";
 import { Icon } from "@/components/ui/icon";
@@ -92,13 +92,32 @@ function Key({ symbol, size, onKey, onHold, keyClassName }: KeypadProps & { symb
 
 /** The twelve keys, for both the Dialer and the call screen. Each vibrates at the strength set in Settings. */
 export function Keypad(props: KeypadProps) {
+  const { onKey, onHold } = props;
   const size = useKeySize();
+  const pad = useRef<View>(null);
+  const overlapped = useRef(false);
+
+  // React Native presses one thing at a time, so a thumb that lands before the other has lifted is placed by measure.
+  function land({ nativeEvent: { touches, changedTouches } }: GestureResponderEvent) {
+    overlapped.current = touches.length > 1;
+    const [thumb] = changedTouches;
+    if (!overlapped.current || !thumb) return;
+    const { pageX, pageY } = thumb;
+    pad.current?.measure((_x, _y, width, height, left, top) => {
+      const key = ROWS[Math.floor((4 * (pageY - top)) / height)]?.[Math.floor((3 * (pageX - left)) / width)];
+      if (!key) return;
+      onKey(key);
+      vibrateKey();
+    });
+  }
+  const hold = onHold && ((key: string) => overlapped.current || onHold(key));
+
   return (
-    <View className="items-center">
+    <View ref={pad} collapsable={false} onTouchStart={land} className="self-center">
       {ROWS.map((row) => (
         <View key={row} className="flex-row">
           {[...row].map((symbol) => (
-            <Key key={symbol} symbol={symbol} size={size} {...props} />
+            <Key key={symbol} symbol={symbol} size={size} {...props} onHold={hold} />
           ))}
         </View>
       ))}

@@ -77,4 +77,18 @@ test.describe("on a touch screen", () => {
     for (const key of ["2 ABC", "2 ABC", "5 JKL"]) await phone.button(key).tap();
     await expect(display(page)).toHaveValue("225");
   });
+
+  test("a thumb that lands before the other has lifted types its digit too", async ({ page, phone }) => {
+    await phone.start();
+    const browser = await page.context().newCDPSession(page);
+    const touchPoints = [];
+    for (const key of ["4 GHI", "9 WXYZ"]) {
+      const { x, y, width, height } = await phone.button(key).boundingBox();
+      touchPoints.push({ id: touchPoints.length, x: x + width / 2, y: y + height / 2 });
+      await browser.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints });
+    }
+    await browser.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+    await phone.button("2 ABC").tap();
+    await expect(display(page)).toHaveValue("492");
+  });
 });
