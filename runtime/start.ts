@@ -6,11 +6,14 @@ import { watchNotes } from "./note-engine";
 import { startDailySync } from "./daily-sync";
 import { finishErase } from "./erase";
 import { startReminders } from "./reminders";
+import { settings } from "./settings";
 import { startSummaries } from "./summary";
 import { showFailure } from "./toast";
 
+type Step = () => unknown;
+
 /** Each feature's start-up work, in order. One that fails does not hold up the rest. */
-const STEPS: (() => unknown)[] = [
+const STEPS: Step[] = [
   finishErase,
   startReminders,
   startContacts,
@@ -20,18 +23,22 @@ const STEPS: (() => unknown)[] = [
   startSummaries,
 ];
 
-let started = false;
+const begun = new Map<Step, Promise<unknown>>();
 
-/** Runs once the app has drawn and the settings have loaded, so that the keypad waits for none of it. */
+function once(step: Step) {
+  if (!begun.has(step)) begun.set(step, settings.loaded.then(step).catch(showFailure));
+  return begun.get(step);
+}
+
+/** Runs once the app has drawn, so that the keypad waits for none of it. */
 export async function startApp(): Promise<void> {
-  if (started) return;
-  started = true;
   for (const step of STEPS) {
-    try {
-      await step();
-    } catch (error) {
-      showFailure(error);
-    }
+    await once(step);
     await pause();
   }
+}
+
+/** Android can start the call screen without the app. A callback written there must still be set when the call ends. */
+export async function startCallbacks(): Promise<void> {
+  for (const step of [finishErase, startReminders, watchNotes]) await once(step);
 }
