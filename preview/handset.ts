@@ -82,8 +82,7 @@ export function createHandset({ storage, region = "US", realNow = Date.now }: Ha
     /** Brings the app to the front, unlocking first, and opens a route such as "/calls/12" if one is given. */
     async openApp(path?: string) {
       store.setState({ locked: false });
-      await resumes.emit();
-      if (path) await links.emit(path);
+      await Promise.all([resumes.emit(), path && links.emit(path)]);
     },
     /** The simulated user visits a system screen, switches these on and comes back. */
     async grantInSystemSettings(...names: PermissionName[]) {

@@ -58,7 +58,11 @@ function catchUp() {
 export async function watchCalls(): Promise<void> {
   telecom.addListener("onJournalAppended", () => void callEngine.drainJournal().catch(showFailure));
   telecom.addListener("onDialIntent", catchUp);
-  requestedScreen.subscribe(({ path }) => path?.startsWith("/post-call/") && postCallVisits++);
+  requestedScreen.subscribe(({ path }) => {
+    if (!path?.startsWith("/post-call/")) return;
+    postCallVisits++;
+    endedInView = false;
+  });
   liveCalls.subscribe((snapshot, before) => {
     if (snapshot.calls.length === 0 && before.calls.length > 0) {
       callPlacer.allowRedial();
