@@ -1,11 +1,8 @@
-import { useEffect } from "react";
-
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { Loaded } from "@/components/ui/states";
 import { useDraft } from "@/hooks/use-draft";
 import { subjectOfCall } from "@/lib/notes/types";
-import { startCallbacks } from "@/runtime/start";
 
 import { NoteBox } from "./note-box";
 import { TemplateChips } from "./template-chips";
@@ -19,7 +16,6 @@ interface LiveNoteSheetProps {
 /** The note of a call that is still going on. The post-call screen carries on with the same draft. */
 export function LiveNoteSheet({ callId, number, onClose }: LiveNoteSheetProps) {
   const opened = useDraft(subjectOfCall({ id: callId, number }));
-  useEffect(() => void startCallbacks(), []);
   return (
     <Sheet title="During the call" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
       <Loaded query={opened}>
