@@ -7,6 +7,7 @@ import type { Scheme } from "@/constants/palette";
 import { queryClient } from "@/runtime/query-client";
 
 import { OverlayHost } from "./ui/overlay";
+import { TapShield } from "./ui/tap-shield";
 import { Theme } from "./ui/theme";
 import { ToastHost } from "./ui/toast";
 
@@ -23,8 +24,10 @@ export function RootProviders({ scheme, isCallRoot, children }: RootProps) {
       <QueryClientProvider client={queryClient}>
         <Theme scheme={scheme}>
           <StatusBar style={scheme === "dark" ? "light" : "dark"} />
-          <OverlayHost>{children}</OverlayHost>
-          <ToastHost overCall={isCallRoot} />
+          <TapShield>
+            <OverlayHost>{children}</OverlayHost>
+            <ToastHost overCall={isCallRoot} />
+          </TapShield>
         </Theme>
       </QueryClientProvider>
     </GestureHandlerRootView>

@@ -2,6 +2,8 @@ import { useRef, useState } from "react";
 
 import { showFailure } from "@/runtime/toast";
 
+import { shieldLastTap } from "./use-tap-shield";
+
 /**
  * Wraps what a tap does. A failure is shown and resolves to `undefined`, and a second tap with the same arguments is
  * ignored while the first is running. The arguments must be plain data.
@@ -16,6 +18,7 @@ export function useAction<Args extends unknown[], Result>(act: (...args: Args) =
     running.current.add(key);
     setPending(true);
     return Promise.resolve()
+      .then(shieldLastTap)
       .then(() => act(...args))
       .catch((error: unknown) => void showFailure(error))
       .finally(() => {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-const DOUBLE_TAP_MS = 400;
+export const DOUBLE_TAP_MS = 400;
 
 /** False for a moment after a control appears or its `subject` changes, so that it can sit out a double tap. */
 export function useSettled(subject: string, fromTheStart = false): boolean {

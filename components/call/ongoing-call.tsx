@@ -6,6 +6,7 @@ import { IconButton } from "@/components/ui/button";
 import { cn } from "@/components/ui/cn";
 import { ErrorGuard } from "@/components/ui/error-guard";
 import { useRoomy } from "@/hooks/use-roomy";
+import { useTapShield } from "@/hooks/use-tap-shield";
 import { isConference } from "@/lib/calls/lines";
 import type { CallSnapshot, LiveCall } from "@/modules/telecom/types";
 import { telecom } from "@/runtime/phone/telecom";
@@ -49,6 +50,7 @@ export function OngoingCall({ call, others, snapshot }: OngoingCallProps) {
   const [opened, setOpened] = useState<{ panel: "keypad" | "note"; callId: string } | null>(null);
   const panel = opened?.callId === call.id ? opened.panel : null;
   const close = () => setOpened(null);
+  useTapShield(`${call.id} ${panel} ${others.length} ${call.participants.length}`);
 
   const crowded = others.length > 0 || isConference(call) || call.postDialWait !== null;
   const avatarSize = panel === "keypad" || crowded ? undefined : roomy ? 96 : 64;

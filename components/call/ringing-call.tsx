@@ -5,6 +5,7 @@ import { Button } from "@/components/ui/button";
 import { cn } from "@/components/ui/cn";
 import { Text } from "@/components/ui/text";
 import { useRoomy } from "@/hooks/use-roomy";
+import { useTapShield } from "@/hooks/use-tap-shield";
 import { fateOnAnswer } from "@/lib/calls/lines";
 import type { LiveCall } from "@/modules/telecom/types";
 
@@ -20,6 +21,7 @@ const FATES = { held: "Goes on hold if you answer", ended: "Ends if you answer",
 export function RingingCall({ call, others }: { call: LiveCall; others: LiveCall[] }) {
   const roomy = useRoomy();
   const [replying, setReplying] = useState(false);
+  useTapShield();
   const waiting = others.length > 0;
   return (
     <>

@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState } from "react";
 import { Pressable } from "react-native";
 
-import { Input } from "@/components/ui/field";
+import { cn } from "@/components/ui/cn";
+import { Input, WRAPPING_LINE } from "@/components/ui/field";
 import { Text } from "@/components/ui/text";
 
 interface ItemTitleProps {
@@ -34,8 +35,8 @@ export function ItemTitle({ title, onChange }: ItemTitleProps) {
         value={typed}
         onChangeText={setTyped}
         onBlur={finish}
-        returnKeyType="done"
-        className="my-1"
+        {...WRAPPING_LINE}
+        className={cn(WRAPPING_LINE.className, "my-1")}
       />
     );
   }

@@ -1,3 +1,5 @@
+import { View } from "react-native";
+
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { Loaded } from "@/components/ui/states";
@@ -20,10 +22,10 @@ export function LiveNoteSheet({ callId, number, onClose }: LiveNoteSheetProps) {
     <Sheet title="During the call" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
       <Loaded query={opened}>
         {(draft) => (
-          <>
+          <View className="-mx-1 gap-4">
             <NoteBox draft={draft} autoFocus />
             <TemplateChips draft={draft} />
-          </>
+          </View>
         )}
       </Loaded>
     </Sheet>

@@ -8,7 +8,7 @@ import { QuickTimeChips } from "@/components/reminders/quick-time-chips";
 import { ReminderWarning } from "@/components/reminders/reminder-warning";
 import { Button, IconButton } from "@/components/ui/button";
 import { cn } from "@/components/ui/cn";
-import { Field, FIELD_BOX, FieldError } from "@/components/ui/field";
+import { Field, FIELD_BOX, FieldError, WRAPPING_LINE } from "@/components/ui/field";
 import { FormTextField } from "@/components/ui/form-text-field";
 import { Icon } from "@/components/ui/icon";
 import { MomentFields } from "@/components/ui/moment-fields";
@@ -35,7 +35,9 @@ const PRIORITIES = [
 ] as const;
 
 export function TitleField({ form: { control } }: FieldProps) {
-  return <FormTextField control={control} name="title" label="Title" placeholder="What needs doing?" />;
+  return (
+    <FormTextField control={control} name="title" label="Title" placeholder="What needs doing?" {...WRAPPING_LINE} />
+  );
 }
 
 export function TypeFields({ form }: FieldProps) {

@@ -44,6 +44,15 @@ export function Field({
   );
 }
 
+/** For a title: it grows to show every word, and Enter ends it. A browser knows only the older `blurOnSubmit`. */
+export const WRAPPING_LINE = {
+  multiline: true,
+  blurOnSubmit: true,
+  onSubmitEditing: () => {},
+  returnKeyType: "done",
+  className: "web:[field-sizing:content]",
+} as const;
+
 type InputProps = ComponentProps<typeof TextInput> & { label: string; invalid?: boolean; ref?: Ref<TextInput> };
 
 /** A text box whose label is for screen readers only. */

@@ -2,6 +2,8 @@ import type { ReactNode } from "react";
 import { Modal } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
+import { TapShield } from "./tap-shield";
+
 export interface OverlayProps {
   onDismiss: () => void;
   children: ReactNode;
@@ -11,7 +13,9 @@ export interface OverlayProps {
 export function Overlay({ onDismiss, children }: OverlayProps) {
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onDismiss}>
-      <GestureHandlerRootView>{children}</GestureHandlerRootView>
+      <GestureHandlerRootView>
+        <TapShield>{children}</TapShield>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

@@ -3,6 +3,7 @@ import { useDeferredValue, useEffect, useRef, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { QueriesAwake } from "@/hooks/use-records";
+import { useTapShield } from "@/hooks/use-tap-shield";
 import { showToast } from "@/runtime/toast";
 
 import { cn } from "./cn";
@@ -20,6 +21,7 @@ function useToastOfScreen(inView: boolean) {
 function ScreenBoundary({ children }: { children: ReactNode }) {
   const inView = useIsFocused();
   useToastOfScreen(inView);
+  useTapShield(inView);
   // The screen is shown first, and its queries start or rest a frame later.
   const awake = useDeferredValue(inView);
   return (

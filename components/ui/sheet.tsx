@@ -4,6 +4,8 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useTapShield } from "@/hooks/use-tap-shield";
+
 import { Button, IconButton } from "./button";
 import { Overlay } from "./overlay";
 import { Text } from "./text";
@@ -22,6 +24,7 @@ interface SheetProps {
 /** A bottom sheet, open for as long as it is mounted. */
 export function Sheet({ title, onClose, children, footer }: SheetProps) {
   const insets = useSafeAreaInsets();
+  useTapShield();
   const offset = useSharedValue(RISE);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0, { duration: 160 })), [offset]);

@@ -86,3 +86,17 @@ test("a second callback to one number can move the first, and the calendar follo
   await phone.button("Tuesday, March 2, 2027, 1 task").click();
   await expect(page.getByRole("checkbox", { name: "Agree a date" })).toBeVisible();
 });
+
+test("the form shows the whole of a long title, and Enter adds no line to it", async ({ page, phone }) => {
+  await phone.start();
+  await phone.tab("Tasks").click();
+  await phone.button("New task").click();
+  const title = page.getByRole("textbox", { name: "Title" });
+  const words = "Send the revised quote for the upstairs bathroom and the boiler to the letting agent";
+  await title.fill(words);
+  await title.press("Enter");
+  await expect(title).toHaveValue(words);
+  expect(
+    await title.evaluate((box) => [box.scrollWidth - box.clientWidth, box.scrollHeight - box.clientHeight]),
+  ).toEqual([0, 0]);
+});
