@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { Loaded } from "@/components/ui/states";
+import { useReportCutOff } from "@/hooks/use-cut-off-typing";
 import { useDraft } from "@/hooks/use-draft";
 import { subjectOfCall } from "@/lib/notes/types";
 
@@ -18,6 +19,7 @@ interface LiveNoteSheetProps {
 /** The note of a call that is still going on. The post-call screen carries on with the same draft. */
 export function LiveNoteSheet({ callId, number, onClose }: LiveNoteSheetProps) {
   const opened = useDraft(subjectOfCall({ id: callId, number }));
+  useReportCutOff(callId);
   return (
     <Sheet title="During the call" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
       <Loaded query={opened}>

@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from "react";
-import { View } from "react-native";
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { View, type TextInput } from "react-native";
 import { useStore } from "zustand";
 
 import { Banner } from "@/components/ui/banner";
@@ -28,7 +28,12 @@ export function NoteBox({ draft, autoFocus, aside, children }: NoteBoxProps) {
   const text = useStore(draft.store, (state) => state.draft.text);
   const failure = useStore(draft.store, (state) => state.failure);
   const [refusal, setRefusal] = useState<string | null>(null);
-  const [focused, setFocused] = useState(false);
+  /** Null until its first focus. */
+  const [focused, setFocused] = useState<boolean | null>(null);
+  const input = useRef<TextInput>(null);
+  // A screen that was drawn ahead is long past its mount when it opens.
+  useEffect(() => void (autoFocus && input.current?.focus()), [autoFocus]);
+  const atTheEnd = autoFocus && focused === null ? { start: text.length, end: text.length } : undefined;
   const length = lengthOf(text);
 
   function type(next: string) {
@@ -48,6 +53,8 @@ export function NoteBox({ draft, autoFocus, aside, children }: NoteBoxProps) {
             label="Note"
             multiline
             autoFocus={autoFocus}
+            ref={input}
+            selection={atTheEnd}
             value={text}
             onChangeText={type}
             onFocus={() => setFocused(true)}

@@ -5,6 +5,7 @@ import { IconButton } from "@/components/ui/button";
 import { FieldError } from "@/components/ui/field";
 import { Text } from "@/components/ui/text";
 import { useAction } from "@/hooks/use-action";
+import { useWasCutOff } from "@/hooks/use-cut-off-typing";
 import { useDictation } from "@/hooks/use-dictation";
 import type { DictationBar } from "@/lib/dictation/types";
 import type { OpenDraft } from "@/lib/notes/drafts";
@@ -36,6 +37,7 @@ function BarNotice({ bar }: { bar: DictationBar }) {
 /** The note box, with dictation and the emoji row. */
 export function NoteComposer({ draft }: { draft: OpenDraft }) {
   const { bar, listening, fault, toggle } = useDictation(draft);
+  const wasCutOff = useWasCutOff(draft.get().id);
   const microphone = (
     <IconButton
       icon={listening ? "stop" : bar ? "mic-off" : "mic"}
@@ -50,7 +52,7 @@ export function NoteComposer({ draft }: { draft: OpenDraft }) {
   );
   return (
     <View className="gap-2">
-      <NoteBox draft={draft} aside={microphone}>
+      <NoteBox draft={draft} autoFocus={wasCutOff} aside={microphone}>
         {listening && (
           <Text role="status" variant="hint" className="px-3.5 pb-2 font-semibold text-error-ink">
             Listening. Your voice stays on this phone.
