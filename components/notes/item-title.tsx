@@ -36,7 +36,7 @@ export function ItemTitle({ title, onChange }: ItemTitleProps) {
         onChangeText={setTyped}
         onBlur={finish}
         {...WRAPPING_LINE}
-        className={cn(WRAPPING_LINE.className, "my-1")}
+        className={cn(WRAPPING_LINE.className, "mb-3 mt-1")}
       />
     );
   }

@@ -28,12 +28,10 @@ export function NoteBox({ draft, autoFocus, aside, children }: NoteBoxProps) {
   const text = useStore(draft.store, (state) => state.draft.text);
   const failure = useStore(draft.store, (state) => state.failure);
   const [refusal, setRefusal] = useState<string | null>(null);
-  /** Null until its first focus. */
-  const [focused, setFocused] = useState<boolean | null>(null);
+  const [focused, setFocused] = useState(false);
   const input = useRef<TextInput>(null);
   // A screen that was drawn ahead is long past its mount when it opens.
   useEffect(() => void (autoFocus && input.current?.focus()), [autoFocus]);
-  const atTheEnd = autoFocus && focused === null ? { start: text.length, end: text.length } : undefined;
   const length = lengthOf(text);
 
   function type(next: string) {
@@ -54,7 +52,6 @@ export function NoteBox({ draft, autoFocus, aside, children }: NoteBoxProps) {
             multiline
             autoFocus={autoFocus}
             ref={input}
-            selection={atTheEnd}
             value={text}
             onChangeText={type}
             onFocus={() => setFocused(true)}

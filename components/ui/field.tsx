@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactNode, Ref } from "react";
+import { useState, type ComponentProps, type ReactNode, type Ref } from "react";
 import { TextInput, View } from "react-native";
 
 import { useNeutrals } from "@/hooks/use-theme";
@@ -56,11 +56,19 @@ export const WRAPPING_LINE = {
 type InputProps = ComponentProps<typeof TextInput> & { label: string; invalid?: boolean; ref?: Ref<TextInput> };
 
 /** A text box whose label is for screen readers only. */
-export function Input({ label, invalid, className, ...props }: InputProps) {
+export function Input({ label, invalid, className, onFocus, ...props }: InputProps) {
   const { muted } = useNeutrals();
+  // A browser would put the caret before the words that are already there.
+  const [entered, setEntered] = useState(false);
+  const end = props.value?.length ?? 0;
   return (
     <TextInput
       aria-label={label}
+      selection={props.autoFocus && !entered ? { start: end, end } : undefined}
+      onFocus={(event) => {
+        setEntered(true);
+        onFocus?.(event);
+      }}
       placeholderTextColor={muted}
       textAlignVertical={props.multiline ? "top" : "center"}
       className={cn(FIELD_BOX, "py-3 focus:border-primary web:outline-none", invalid && "border-error", className)}

@@ -317,3 +317,12 @@ test.describe("when the screen was drawn during the call", () => {
     await expect(page.getByRole("link", { name: /555-0188/ })).toBeVisible();
   });
 });
+
+test("an action item's title is corrected from its end", async ({ page, phone }) => {
+  await phone.start();
+  await phone.takeCall();
+  await phone.note.fill("send the quote");
+  await phone.button("Edit title: Send the quote").click();
+  await page.keyboard.type(" to Sam\n");
+  await expect(phone.button("Edit title: Send the quote to Sam")).toBeVisible();
+});
