@@ -36,7 +36,9 @@ function Alphabetical({ directory }: { directory: DirectoryEntry[] }) {
         />
       </View>
       <View className="justify-center pb-2">
-        <IndexBar onJump={(position) => list.current?.scrollToIndex({ index: starts[position] ?? 0 })} />
+        <IndexBar
+          onJump={(position) => list.current?.scrollToIndex({ index: starts[position] ?? 0, animated: false })}
+        />
       </View>
     </View>
   );
