@@ -47,6 +47,12 @@ function Key({ symbol, size, onKey, onHold, keyClassName }: KeypadProps & { symb
     vibrateKey();
   }
 
+  // With another thumb down, the keypad itself types this one.
+  function land({ nativeEvent }: GestureResponderEvent) {
+    if (nativeEvent.touches?.length > 1) landed.current = true;
+    else feel(onKey, true);
+  }
+
   // A screen reader's tap has no landing before it.
   function release() {
     if (landed.current) landed.current = false;
@@ -59,7 +65,7 @@ function Key({ symbol, size, onKey, onHold, keyClassName }: KeypadProps & { symb
       aria-label={caption ? `${symbol} ${caption}` : symbol}
       accessibilityHint={onHold && `Hold for ${HOLD_HINTS[symbol] ?? "speed dial"}`}
       {...AS_THE_THUMB_LANDS}
-      onPressIn={() => feel(onKey, true)}
+      onPressIn={land}
       onPress={release}
       onLongPress={onHold && (() => feel(onHold, false))}
       className="w-[100px] select-none items-center py-1 active:opacity-50"
@@ -98,7 +104,7 @@ export function Keypad(props: KeypadProps) {
   const overlapped = useRef(false);
 
   // React Native presses one thing at a time, so a thumb that lands before the other has lifted is placed by measure.
-  function land({ nativeEvent: { touches, changedTouches } }: GestureResponderEvent) {
+  function landBeside({ nativeEvent: { touches, changedTouches } }: GestureResponderEvent) {
     overlapped.current = touches.length > 1;
     const [thumb] = changedTouches;
     if (!overlapped.current || !thumb) return;
@@ -113,7 +119,7 @@ export function Keypad(props: KeypadProps) {
   const hold = onHold && ((key: string) => overlapped.current || onHold(key));
 
   return (
-    <View ref={pad} collapsable={false} onTouchStart={land} className="self-center">
+    <View ref={pad} collapsable={false} onTouchStart={landBeside} className="self-center">
       {ROWS.map((row) => (
         <View key={row} className="flex-row">
           {[...row].map((symbol) => (

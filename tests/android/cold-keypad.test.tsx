@@ -16,7 +16,7 @@ test("the keypad takes a digit before the tabs have loaded, and hands it on", as
   await act(() => settings.loaded);
   const five = screen.getByRole("button", { name: /^5\b/ });
   expect(screen.queryByText("Recents")).toBeNull();
-  fireEvent(five, "pressIn");
+  fireEvent(five, "pressIn", { nativeEvent: { touches: [{}] } });
   fireEvent.press(five);
 
   await sees("Recents");

@@ -81,14 +81,19 @@ test.describe("on a touch screen", () => {
   test("a thumb that lands before the other has lifted types its digit too", async ({ page, phone }) => {
     await phone.start();
     const browser = await page.context().newCDPSession(page);
-    const touchPoints = [];
-    for (const key of ["4 GHI", "9 WXYZ"]) {
+    const points = [];
+    for (const key of ["4 GHI", "9 WXYZ", "6 MNO"]) {
       const { x, y, width, height } = await phone.button(key).boundingBox();
-      touchPoints.push({ id: touchPoints.length, x: x + width / 2, y: y + height / 2 });
-      await browser.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints });
+      points.push({ id: points.length, x: x + width / 2, y: y + height / 2 });
     }
-    await browser.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+    const touch = (type, ...touchPoints) => browser.send("Input.dispatchTouchEvent", { type, touchPoints });
+    const [first, second, third] = points;
+    await touch("touchStart", first);
+    await touch("touchStart", first, second);
+    await touch("touchEnd", first);
+    await touch("touchStart", second, third);
+    await touch("touchEnd");
     await phone.button("2 ABC").tap();
-    await expect(display(page)).toHaveValue("492");
+    await expect(display(page)).toHaveValue("(496) 2");
   });
 });
