@@ -21,6 +21,8 @@ const HOLD_CAPTIONS: Record<string, string> = { 0: "+", "*": "PAUSE", "#": "WAIT
 const HOLD_HINTS: Record<string, string> = { 0: "plus", 1: "voicemail", "*": "a pause", "#": "a wait" };
 /** A thumb that slides off a key and back has pressed it once. The browser would also delay each press by 50 ms. */
 const AS_THE_THUMB_LANDS = { pressRetentionOffset: 1000, delayPressIn: 0 };
+/** In a browser, a click would take the focus from the number, and redraw two keys to do it. */
+const LEAVES_THE_FOCUS = { onMouseDown: (event: { preventDefault(): void }) => event.preventDefault() };
 
 /** The keys' width: 76 on a tall screen, and down to 52 on a short one. */
 export function useKeySize(): number {
@@ -119,7 +121,7 @@ export function Keypad(props: KeypadProps) {
   const hold = onHold && ((key: string) => overlapped.current || onHold(key));
 
   return (
-    <View ref={pad} collapsable={false} onTouchStart={landBeside} className="self-center">
+    <View ref={pad} collapsable={false} onTouchStart={landBeside} {...LEAVES_THE_FOCUS} className="self-center">
       {ROWS.map((row) => (
         <View key={row} className="flex-row">
           {[...row].map((symbol) => (
