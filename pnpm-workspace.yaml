@@ -4,6 +4,6 @@ onlyBuiltDependencies:
   - esbuild
   - unrs-resolver
 patchedDependencies:
-  '@expo/metro-config': patches/@expo__metro-config.patch
+  "@expo/metro-config": patches/@expo__metro-config.patch
   expo-router: patches/expo-router.patch
   expo-speech-recognition@3.1.3: patches/expo-speech-recognition@3.1.3.patch

@@ -6,7 +6,7 @@ import { placeholders, prepared } from "@/lib/database/prepared";
 import type { Queries } from "@/lib/database/types";
 import { unfinished } from "@/lib/tasks/queries";
 
-export const PAGE_SIZE = 30;
+const PAGE_SIZE = 30;
 const NOTE_PREVIEW_LENGTH = 160;
 
 /** A conference's people share the note and the tasks of its first call. */
