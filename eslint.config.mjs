@@ -33,8 +33,8 @@ const bans = {
     message: "Import the simulated phone from .web files only, so that it never enters the Android bundle.",
   },
   wholeLibrary: {
-    regex: "^(date-fns|chrono-node|@expo/vector-icons|zod|libphonenumber-js)$",
-    message: "Import a narrow entry, such as date-fns/addDays or zod/mini, to keep the bundle small.",
+    regex: "^(date-fns|chrono-node|@expo/vector-icons|zod(/mini|/v4.*)?|libphonenumber-js)$",
+    message: "Metro keeps all that an entry exports, so import a narrow one, such as date-fns/addDays or zod/v3.",
   },
 };
 

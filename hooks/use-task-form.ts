@@ -1,7 +1,7 @@
 import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
-import * as z from "zod/mini";
+import { z } from "zod/v3";
 
 import type { Task } from "@/drizzle/schema";
 import { partyOf, type Party } from "@/lib/contacts/party";
@@ -14,8 +14,8 @@ import { useAction } from "./use-action";
 
 export type TaskFormValues = TaskFields & Party;
 
-const optionalText = z.nullable(z.string());
-const LINK_FIELDS = { numberKey: optionalText, contactId: optionalText, name: optionalText };
+const optionalText = z.string().nullable();
+const linkRules = z.object({ numberKey: optionalText, contactId: optionalText, name: optionalText });
 
 function firstValues(task: Task | null, party: Party): TaskFormValues {
   if (task) return { title: task.title, type: task.type, priority: task.priority, dueAt: task.dueAt, ...partyOf(task) };
@@ -30,7 +30,7 @@ export function useTaskForm(task: Task | null, party: Party, onSaved: () => void
   const [id] = useState(() => task?.id ?? context.newId());
   const [first] = useState(() => firstValues(task, party));
   const [earlierCallback, setEarlierCallback] = useState<Task | null>(null);
-  const rules = z.safeExtend(taskRules(context.now, task && first.dueAt), LINK_FIELDS);
+  const rules = taskRules(context.now, task && first.dueAt).and(linkRules);
   const form = useForm<TaskFormValues>({
     resolver: standardSchemaResolver(rules),
     defaultValues: first,

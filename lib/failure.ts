@@ -1,5 +1,14 @@
+import type { ZodType, ZodTypeDef } from "zod/v3";
+
 /** An error whose message is written for the user, and holds no note text or number. */
 export class Refusal extends Error {}
+
+/** The input as the rules read it. The first rule that it breaks is the refusal. */
+export function parseOrRefuse<Output>(rules: ZodType<Output, ZodTypeDef, unknown>, input: unknown): Output {
+  const result = rules.safeParse(input);
+  if (!result.success) throw new Refusal(result.error.issues[0]?.message);
+  return result.data;
+}
 
 const DISK_FULL = /database or disk is full|SQLITE_FULL|ENOSPC|no space left|quota/i;
 

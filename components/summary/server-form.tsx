@@ -1,6 +1,6 @@
 import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useForm } from "react-hook-form";
-import * as z from "zod/mini";
+import { z } from "zod/v3";
 
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -16,8 +16,9 @@ import { showToast } from "@/runtime/toast";
 
 const keyRule = z
   .string()
-  .check(z.overwrite(cleanKey), z.regex(/^[!-~]*$/, "A key has only plain letters, digits and signs."));
-const formRules = z.extend(serverRules, { key: keyRule });
+  .transform(cleanKey)
+  .refine((key) => /^[!-~]*$/.test(key), "A key has only plain letters, digits and signs.");
+const formRules = serverRules.extend({ key: keyRule });
 
 const FIELDS = [
   { name: "endpoint", label: "Endpoint", placeholder: "https://ai.example.com/v1", inputMode: "url" },

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import type { Tone } from "@/constants/palette";
 import { useTone } from "@/hooks/use-theme";
+import { firstLetterOf } from "@/lib/text/words";
 
 import { IconTile } from "./icon";
 import { Text } from "./text";
@@ -23,7 +24,7 @@ interface AvatarProps {
 
 export function Avatar({ name, photoUri, size = 44 }: AvatarProps) {
   const { tint, ink } = useTone(toneOf(name ?? ""));
-  const initial = name?.match(/\p{L}/u)?.[0].toUpperCase();
+  const initial = firstLetterOf(name ?? "")?.toUpperCase();
   const disc = { width: size, height: size, borderRadius: size / 2 };
 
   if (photoUri) return <Image source={photoUri} style={disc} cachePolicy="memory" recyclingKey={photoUri} alt="" />;

@@ -1,3 +1,5 @@
+import { wordsIn } from "@/lib/text/words";
+
 import { readClauses } from "./clauses";
 import type { ReadClause } from "./joining";
 import { WORDING } from "./lexicon/links";
@@ -42,5 +44,5 @@ export function factsOf(note: string, items: ActionItem[]): string[] {
       .map((run) => speltOut(note.slice(run[0]?.start, run.at(-1)?.end).replace(WORDING.leadingJoints, "")))
       .filter((fact) => fact.includes(" ") && !WORDING.dependent.test(plainTextOf(fact)));
   });
-  return [...new Set(facts.map(asLine))].filter((line) => /[\p{L}\p{N}]{2}/u.test(line));
+  return [...new Set(facts.map(asLine))].filter((line) => wordsIn(line).some((word) => word.length > 1));
 }

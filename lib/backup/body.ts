@@ -1,5 +1,5 @@
 import { deflateSync, inflateSync, strFromU8, strToU8 } from "fflate";
-import * as z from "zod/mini";
+import { z } from "zod/v3";
 
 import { joinBytes, readUint32, uint32 } from "./bytes";
 import { toRow } from "./pages";

@@ -1,4 +1,5 @@
 import { Refusal } from "@/lib/failure";
+import { wordsIn } from "@/lib/text/words";
 
 const CODE_LENGTH = 32;
 
@@ -9,12 +10,7 @@ export function formatRecoveryCode(key: string): string {
 
 /** The key, whatever the case and separators. A code holds no O, I or L, so those are misread digits. */
 export function parseRecoveryCode(typed: string): string {
-  const key = typed
-    .normalize("NFKC")
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}]/gu, "")
-    .replace(/o/g, "0")
-    .replace(/[il]/g, "1");
+  const key = wordsIn(typed.normalize("NFKC").toLowerCase()).join("").replace(/o/g, "0").replace(/[il]/g, "1");
   if (/[^0-9a-f]/.test(key)) throw new Refusal("A recovery code holds only digits and the letters A to F.");
   if (key.length !== CODE_LENGTH) {
     throw new Refusal(`A recovery code has ${CODE_LENGTH} characters, and this has ${key.length}.`);

@@ -1,12 +1,12 @@
 import type { Contact, SavedPhone } from "@/drizzle/schema";
 import { formatNumber, numberKeyOf, toDialString } from "@/lib/numbers/engine";
 import { foldText } from "@/lib/text/fold";
+import { fromFirstWord } from "@/lib/text/words";
 
 import { UNLETTERED } from "./alphabet";
 import { nameKeysOf } from "./t9";
 import type { AddressBookEntry } from "./types";
 
-const LEADING_SYMBOLS = /^[^\p{L}\p{N}]+/u;
 const HAS_WORD = /[^\d\s()+.,;*#-]/;
 /** Raise it whenever `toMirrorRow` would give another result, and the next refresh makes every stored row again. */
 const ROW_VERSION = 2;
@@ -29,7 +29,7 @@ function savedPhones({ phones }: AddressBookEntry, region: string | undefined): 
 
 /** Emoji and quotes around a name do not decide its place. */
 function sortKeyOf(name: string, familyName: string): string {
-  const [family, whole] = [familyName, name].map((part) => foldText(part).replace(LEADING_SYMBOLS, ""));
+  const [family, whole] = [familyName, name].map((part) => fromFirstWord(foldText(part)));
   const key = family ? `${family}\t${whole}` : whole || name;
   return /^[a-z]/.test(key) ? key : UNLETTERED + key;
 }

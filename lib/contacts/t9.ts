@@ -3,6 +3,7 @@ import { least } from "@/lib/least";
 import { keyFragments } from "@/lib/numbers/engine";
 import { toKeys } from "@/lib/numbers/letters";
 import { foldText } from "@/lib/text/fold";
+import { wordsIn } from "@/lib/text/words";
 
 import type { Party } from "./party";
 import { phoneHolding } from "./phones";
@@ -24,9 +25,9 @@ const MAX_WORDS = 8;
 /** "Mara Quill" is spelt by MARAQUILL, QUILL and MQ. "O'Neil" is spelt by ONEIL and NEIL. */
 export function nameKeysOf(name: string): string {
   const folded = foldText(name);
-  const keysOfParts = (separator: RegExp) => folded.split(separator).map(toKeys).filter(Boolean).slice(0, MAX_WORDS);
-  const words = keysOfParts(/[^\p{L}\d]+/u);
-  const initials = [words, keysOfParts(/ /)].map((parts) => parts.map((part) => part[0]).join(""));
+  const keysOfParts = (parts: string[]) => parts.map(toKeys).filter(Boolean).slice(0, MAX_WORDS);
+  const words = keysOfParts(wordsIn(folded));
+  const initials = [words, keysOfParts(folded.split(" "))].map((parts) => parts.map((part) => part[0]).join(""));
   const spellings = new Set([...words.map((_, index) => words.slice(index).join("")), ...initials]);
   return [...spellings].map((keys) => ` ${keys}`).join("");
 }

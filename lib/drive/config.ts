@@ -1,16 +1,16 @@
-import * as z from "zod/mini";
+import { z } from "zod/v3";
 
 import { Refusal } from "@/lib/failure";
 import { isPrivateChannel } from "@/lib/private-channel";
 
-const address = z.url({ abort: true }).check(z.refine(isPrivateChannel));
+const address = z.string().trim().url().pipe(z.string().refine(isPrivateChannel));
 
 const configSchema = z.object({
   folderUrl: address,
   authorizationEndpoint: address,
   tokenEndpoint: address,
-  clientId: z.string().check(z.trim(), z.minLength(1)),
-  scope: z.optional(z.string()),
+  clientId: z.string().trim().min(1),
+  scope: z.string().optional(),
 });
 
 export type DriveConfig = z.infer<typeof configSchema>;

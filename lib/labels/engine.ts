@@ -4,7 +4,7 @@ import { labels } from "@/drizzle/schema";
 import type { EngineContext } from "@/lib/context";
 import { deleteWithMarker } from "@/lib/database/deletions";
 import type { Queries } from "@/lib/database/types";
-import { Refusal } from "@/lib/failure";
+import { parseOrRefuse, Refusal } from "@/lib/failure";
 import { reorder } from "@/lib/reorder";
 import { foldText } from "@/lib/text/fold";
 
@@ -19,8 +19,7 @@ export function createLabelEngine({ db, now }: Pick<EngineContext, "db" | "now">
     /** Adds the label, or changes it if the id is known. */
     save: (id: string, input: LabelInput) =>
       db.atomically(async (tx) => {
-        const { data, error } = labelSchema.safeParse(input);
-        if (!data) throw new Refusal(error.issues[0]?.message);
+        const data = parseOrRefuse(labelSchema, input);
         const all = await inOrder(tx);
         if (all.some((label) => label.id !== id && foldText(label.name) === foldText(data.name))) {
           throw new Refusal("You already have a label with that name.");

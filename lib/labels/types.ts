@@ -1,6 +1,7 @@
-import * as z from "zod/mini";
+import { z } from "zod/v3";
 
 import type { Tone } from "@/constants/palette";
+import { lineRule } from "@/lib/text/line-rule";
 
 export const LABEL_NAME_LIMIT = 20;
 
@@ -15,14 +16,10 @@ export const LABEL_COLOURS = {
   slate: "Grey",
 } satisfies Record<Tone, string>;
 
-export const LABEL_TONES = Object.keys(LABEL_COLOURS) as Tone[];
+export const LABEL_TONES = Object.keys(LABEL_COLOURS) as [Tone, ...Tone[]];
 
 export const labelSchema = z.object({
-  name: z.string().check(
-    z.overwrite((name) => name.normalize().replace(/\s+/g, " ").trim()),
-    z.refine((name) => /[^\s\p{Cf}]/u.test(name), "Give the label a name."),
-    z.refine((name) => [...name].length <= LABEL_NAME_LIMIT, `Keep the name to ${LABEL_NAME_LIMIT} characters.`),
-  ),
+  name: lineRule("label", "name", LABEL_NAME_LIMIT),
   color: z.enum(LABEL_TONES),
 });
 

@@ -1,5 +1,5 @@
 import type { Task } from "@/drizzle/schema";
-import { Refusal } from "@/lib/failure";
+import { parseOrRefuse } from "@/lib/failure";
 import { createQueue } from "@/lib/queue";
 import { taskRules } from "@/lib/tasks/types";
 
@@ -50,9 +50,8 @@ export function createNoteEngine(needs: DeskNeeds & { drafts: Drafts }) {
       return;
     }
     const fields = { title: planned.title, dueAt: null, ...fix, type: "todo", priority: "normal", number: null };
-    const checked = taskRules(now).safeParse(fields);
-    if (!checked.success) throw new Refusal(checked.error.issues[0]?.message);
-    const change = fix.dueAt ? { dueAt: fix.dueAt.getTime() } : { title: checked.data.title };
+    const { title } = parseOrRefuse(taskRules(now), fields);
+    const change = fix.dueAt ? { dueAt: fix.dueAt.getTime() } : { title };
     draft.change({ choices: withChoice(draft.get().choices, planned, change) });
   }
 

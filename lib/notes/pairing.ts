@@ -1,5 +1,6 @@
 import type { ItemTrace } from "@/drizzle/schema";
 import { foldText } from "@/lib/text/fold";
+import { wordsIn } from "@/lib/text/words";
 
 const SMALL_WORDS = /^(?:the|and|for|her|him|his|them|their|our|with|about|from|over|back|new|out|that|this)$/;
 /** The share of letter pairs that two titles have in common when one is a misspelling of the other. */
@@ -12,7 +13,7 @@ export const callsThemBack = ({ kind, title }: Pick<ItemTrace, "kind" | "title">
   kind === "callback" && !CALLS_SOMEONE_ELSE.test(title);
 
 const wordsOf = (title: string) =>
-  (foldText(title).match(/[\p{L}\p{N}]+/gu) ?? []).filter(
+  wordsIn(foldText(title)).filter(
     (word, index) => index === 0 || /\d/.test(word) || (word.length > 2 && !SMALL_WORDS.test(word)),
   );
 

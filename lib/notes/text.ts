@@ -1,11 +1,12 @@
 import type { Stretch } from "@/drizzle/schema";
+import { wordsIn } from "@/lib/text/words";
 
 import type { NoteContent } from "./types";
 
 type Written = Pick<NoteContent, "text" | "stretches">;
 
 const MINUTE_MS = 60_000;
-const isWordPart = (char: string | undefined) => char !== undefined && /[\p{L}\p{N}]/u.test(char);
+const isWordPart = (char = "") => wordsIn(char).length > 0;
 
 /** Counted as a reader would, near enough: an emoji is one character, not two. */
 export function lengthOf(text: string): number {

@@ -1,7 +1,12 @@
-import * as z from "zod/mini";
+import { z } from "zod/v3";
 
-const toggle = (initial: boolean) => z.catch(z.boolean(), initial);
-const epochMs = z.catch(z.nullable(z.number()), null);
+const toggle = (initial: boolean) => z.boolean().catch(initial);
+const orNull = <Value>(rule: z.ZodType<Value>) => rule.nullable().catch(null);
+const epochMs = orNull(z.number());
+
+function oneOf<const Choice>(choices: Choice[], initial: NoInfer<Choice>) {
+  return z.custom<Choice>((value) => choices.includes(value)).catch(initial);
+}
 
 /** Each field falls back alone, so one damaged value does not reset the rest. */
 export const settingsSchema = z.object({
@@ -9,22 +14,20 @@ export const settingsSchema = z.object({
   /** First launch or the last erase. The system call log fills only the gaps after it. */
   historyStartsAt: epochMs,
 
-  hapticLevel: z.catch(z.literal([0, 1, 2, 3]), 2),
-  hapticEvents: z.catch(z.object({ answer: toggle(true), hangup: toggle(true), conference: toggle(true) }), {
-    answer: true,
-    hangup: true,
-    conference: true,
-  }),
-  defaultSim: z.catch(z.literal([0, 1, "ask"]), 0),
+  hapticLevel: oneOf([0, 1, 2, 3], 2),
+  hapticEvents: z
+    .object({ answer: toggle(true), hangup: toggle(true), conference: toggle(true) })
+    .catch({ answer: true, hangup: true, conference: true }),
+  defaultSim: oneOf([0, 1, "ask"], 0),
   notesOnLockScreen: toggle(false),
   /** Remembered, so that numbers are read rightly before the SIMs have been. */
-  simRegion: z.catch(z.nullable(z.string()), null),
+  simRegion: orNull(z.string()),
   /** The call whose post-call screen has yet to open. */
-  postCallDue: z.catch(z.nullable(z.object({ callId: z.string(), endedAt: z.number() })), null),
+  postCallDue: orNull(z.object({ callId: z.string(), endedAt: z.number() })),
   /** The call whose post-call screen opened before its record was stored, and so must not open again. */
-  postCallPeeked: z.catch(z.nullable(z.string()), null),
+  postCallPeeked: orNull(z.string()),
   /** The number last handed to another phone app, until its note is written or turned down. */
-  handedOffNumber: z.catch(z.nullable(z.string()), null),
+  handedOffNumber: orNull(z.string()),
 
   /** An erase sets this, and it holds until the user asks to see the phone's contacts again. */
   contactsHidden: toggle(false),
@@ -34,14 +37,14 @@ export const settingsSchema = z.object({
   autoSummary: toggle(true),
   aiConsent: toggle(false),
   /** The server that consent was given for. Null stands for this phone. */
-  consentedOrigin: z.catch(z.nullable(z.string()), null),
+  consentedOrigin: orNull(z.string()),
   /** The user's own server, in place of the configured one. */
-  summaryServer: z.catch(z.nullable(z.object({ endpoint: z.string(), model: z.string() })), null),
+  summaryServer: orNull(z.object({ endpoint: z.string(), model: z.string() })),
 
   syncEnabled: toggle(false),
   lastSyncAt: epochMs,
   /** The fingerprint of the file that this phone last uploaded. */
-  lastUpload: z.catch(z.nullable(z.string()), null),
+  lastUpload: orNull(z.string()),
 
   premium: toggle(false),
 });

@@ -1,4 +1,5 @@
 import type { Secrets } from "@/lib/secrets/types";
+import { INVISIBLES } from "@/lib/text/fold";
 
 import { originOf } from "./server";
 import type { SummaryServer } from "./types";
@@ -10,7 +11,11 @@ export async function keyFor(secrets: Secrets, server: SummaryServer): Promise<s
 }
 
 /** A key is pasted with stray spaces and line breaks, or with the header's "Bearer" still on it. */
-export const cleanKey = (typed: string) => typed.replace(/^\s*Bearer\s+/i, "").replace(/[\s\u200b-\u200f\ufeff]/g, "");
+export const cleanKey = (typed: string) =>
+  typed
+    .replace(INVISIBLES, "")
+    .replace(/^\s*Bearer\s+/i, "")
+    .replace(/\s/g, "");
 
 export function storeKey(secrets: Secrets, server: SummaryServer, typed: string): Promise<void> {
   return secrets.set("summaryApiKey", `${originOf(server)} ${cleanKey(typed)}`);

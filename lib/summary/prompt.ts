@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import { z } from "zod/v3";
 
 import { foldText } from "@/lib/text/fold";
 
@@ -30,23 +30,21 @@ const REPLY_SCHEMA = {
 };
 
 const distinctLines = z
-  .array(z.string().check(z.trim()))
-  .check(z.overwrite((all) => [...new Set(all)].filter((line) => line && !FIELD_NAME.test(line)).slice(0, MOST_ITEMS)));
+  .array(z.string().trim())
+  .transform((all) => [...new Set(all)].filter((line) => line && !FIELD_NAME.test(line)).slice(0, MOST_ITEMS));
 
 const bare = (line: string) => foldText(line).replace(/[.\s]+$/, "");
 
 export const replyRules = z
   .object({
-    summary: z.string().check(z.trim(), z.minLength(1)),
+    summary: z.string().trim().min(1),
     takeaways: distinctLines,
     actionItems: distinctLines,
   })
-  .check(
-    z.overwrite((reply) => ({
-      ...reply,
-      takeaways: reply.takeaways.filter((line) => !bare(reply.summary).includes(bare(line))),
-    })),
-  );
+  .transform((reply) => ({
+    ...reply,
+    takeaways: reply.takeaways.filter((line) => !bare(reply.summary).includes(bare(line))),
+  }));
 
 /** The five fields are named one by one, so that nothing else can ride along. */
 export function chatBody(

@@ -5,6 +5,7 @@ import { presentIdentity } from "@/lib/contacts/party";
 import type { Queries } from "@/lib/database/types";
 import { isEmptyNote } from "@/lib/notes/types";
 import { toDialString } from "@/lib/numbers/engine";
+import { firstLetterOf } from "@/lib/text/words";
 
 import type { SummaryRequest } from "./types";
 
@@ -44,7 +45,7 @@ export async function readRequest(
   return {
     note,
     request: {
-      contactName: /\p{L}/u.test(name) ? name : null,
+      contactName: firstLetterOf(name) ? name : null,
       direction: call.direction,
       durationSec: call.durationSec,
       noteText: withoutNumber(note.text, call.numberKey),

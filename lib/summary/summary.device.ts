@@ -1,6 +1,6 @@
 import axios, { isAxiosError, type AxiosRequestConfig } from "axios";
 import type { fetch as expoFetch, FetchRequestInit } from "expo/fetch";
-import * as z from "zod/mini";
+import { z } from "zod/v3";
 
 import { untilAborted } from "@/lib/abort";
 import { Refusal } from "@/lib/failure";
@@ -15,8 +15,8 @@ const MALFORMED = "The server's reply was not a summary. Check the address and t
 const completionRules = z.object({
   choices: z.array(
     z.object({
-      finish_reason: z.nullish(z.string()),
-      message: z.object({ content: z.nullish(z.string()), refusal: z.nullish(z.string()) }),
+      finish_reason: z.string().nullish(),
+      message: z.object({ content: z.string().nullish(), refusal: z.string().nullish() }),
     }),
   ),
 });

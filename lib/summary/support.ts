@@ -3,6 +3,7 @@ import { findActionItems, splitClauses } from "@/lib/action-items/engine";
 import { isClosed, plainTextOf, withoutTime } from "@/lib/action-items/wording";
 import { TITLE_LIMIT } from "@/lib/tasks/types";
 import { foldText } from "@/lib/text/fold";
+import { wordsIn } from "@/lib/text/words";
 
 const FILLER = new Set(
   "a an the to of for on in at by with and or about from is are be will should need needs must i me my we our you your he him his she her they them their it this that please".split(
@@ -14,9 +15,8 @@ const SEPARATORS = /,(?=\d{3})|\.00\b/g;
 const STEM_LENGTH = 5;
 
 function stemsOf(text: string): string[] {
-  const words = foldText(text.replace(SEPARATORS, "")).split(/[^\p{L}\p{N}]+/u);
-  return words
-    .filter((word) => word && !FILLER.has(word))
+  return wordsIn(foldText(text.replace(SEPARATORS, "")))
+    .filter((word) => !FILLER.has(word))
     .map((word) => word.replace(/(?:ing|s)$/, "").slice(0, STEM_LENGTH));
 }
 

@@ -5,7 +5,7 @@ import { identifyParty, partyOf, type Party } from "@/lib/contacts/party";
 import type { EngineContext } from "@/lib/context";
 import { deleteWithMarker, forgetDeletion } from "@/lib/database/deletions";
 import type { Queries } from "@/lib/database/types";
-import { Refusal } from "@/lib/failure";
+import { parseOrRefuse, Refusal } from "@/lib/failure";
 import { foldText } from "@/lib/text/fold";
 
 import { openCallbacksTo } from "./queries";
@@ -46,9 +46,7 @@ async function simOfCall(tx: Queries, callId: string | null | undefined) {
 /** Writes task rows and nothing else. Reminders follow from the rows, so no caller has to schedule or cancel one. */
 export function createTaskEngine({ db, now, newId, region }: EngineContext) {
   function checked(fields: TaskFields, savedDueAt: Date | null): Omit<TaskFields, "number"> {
-    const result = taskRules(now, savedDueAt).safeParse(fields);
-    if (!result.success) throw new Refusal(result.error.issues[0]?.message);
-    return result.data;
+    return parseOrRefuse(taskRules(now, savedDueAt), fields);
   }
 
   async function resolveParty(tx: Queries, given: Partial<Party>): Promise<Party> {

@@ -1,7 +1,8 @@
-import * as z from "zod/mini";
+import { z } from "zod/v3";
 
 import type { Task } from "@/drizzle/schema";
 import type { Party } from "@/lib/contacts/party";
+import { lineRule } from "@/lib/text/line-rule";
 
 export type TaskType = Task["type"];
 export type TaskPriority = Task["priority"];
@@ -29,37 +30,29 @@ export type NewTask = Pick<TaskFields, "title" | "type"> &
 
 export type TaskChange = Partial<TaskFields & Party & Pick<Task, "owner" | "context" | "itemKey">>;
 
-const titleRule = z.string().check(
-  z.overwrite((title) => title.replace(/\s+/g, " ").trim()),
-  z.refine((title) => /[^\s\u200b-\u200f\u2060\ufeff]/.test(title), "Give the task a title."),
-  z.refine((title) => [...title].length <= TITLE_LIMIT, `Keep the title to ${TITLE_LIMIT} characters.`),
-);
-
 /** A time that is already saved may have passed, so that an overdue task can still be renamed. */
 export function dueAtRule(now: () => Date, savedDueAt: Date | null = null) {
   return z
-    .date("Pick a date and a time.")
-    .check(z.refine((dueAt) => dueAt > now() || dueAt.getTime() === savedDueAt?.getTime(), PAST_TIME));
+    .date({ errorMap: () => ({ message: "Pick a date and a time." }) })
+    .refine((dueAt) => dueAt > now() || dueAt.getTime() === savedDueAt?.getTime(), PAST_TIME);
 }
 
 /** The rules of a task, for the engine and for the form's resolver. */
 export function taskRules(now: () => Date, savedDueAt: Date | null = null) {
   return z
     .object({
-      title: titleRule,
+      title: lineRule("task", "title", TITLE_LIMIT),
       type: z.enum(["callback", "followup", "todo"]),
       priority: z.enum(["normal", "high"]),
-      dueAt: z.nullable(dueAtRule(now, savedDueAt)),
-      number: z.nullable(z.string()),
+      dueAt: dueAtRule(now, savedDueAt).nullable(),
+      number: z.string().nullable(),
     })
-    .check(
-      z.refine((task) => task.type !== "callback" || task.dueAt !== null, {
-        path: ["dueAt"],
-        error: "A callback needs a time.",
-      }),
-      z.refine((task) => task.type !== "callback" || /\p{Nd}/u.test(task.number ?? ""), {
-        path: ["number"],
-        error: "A callback needs a number to call.",
-      }),
-    );
+    .refine((task) => task.type !== "callback" || task.dueAt !== null, {
+      path: ["dueAt"],
+      message: "A callback needs a time.",
+    })
+    .refine((task) => task.type !== "callback" || /\p{Nd}/u.test(task.number ?? ""), {
+      path: ["number"],
+      message: "A callback needs a number to call.",
+    });
 }

@@ -4,7 +4,7 @@ import { deletions, templates } from "@/drizzle/schema";
 import type { EngineContext } from "@/lib/context";
 import { deleteWithMarker, forgetDeletion } from "@/lib/database/deletions";
 import type { Queries } from "@/lib/database/types";
-import { Refusal } from "@/lib/failure";
+import { parseOrRefuse } from "@/lib/failure";
 import { reorder } from "@/lib/reorder";
 
 import { STANDARD_TEMPLATES, templateRules, type Template, type TemplateFields } from "./types";
@@ -37,10 +37,9 @@ export function createTemplateEngine({ db, now, newId }: Pick<EngineContext, "db
     save: (fields: TemplateFields, id = newId()) =>
       db.atomically(async (tx) => {
         const all = await listTemplates(tx);
-        const result = templateRules(all.filter((other) => other.id !== id)).safeParse(fields);
-        if (!result.success) throw new Refusal(result.error.issues[0]?.message);
+        const checked = parseOrRefuse(templateRules(all.filter((other) => other.id !== id)), fields);
         const order = all.find((template) => template.id === id)?.order ?? (all.at(-1)?.order ?? -1) + 1;
-        await put(tx, { ...result.data, id, order });
+        await put(tx, { ...checked, id, order });
       }),
 
     move: (id: string, step: -1 | 1) =>

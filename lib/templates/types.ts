@@ -1,6 +1,7 @@
-import * as z from "zod/mini";
+import { z } from "zod/v3";
 
 import { foldText } from "@/lib/text/fold";
+import { lineRule } from "@/lib/text/line-rule";
 
 const NAME_LIMIT = 24;
 const NEXT_STEP_LIMIT = 80;
@@ -23,26 +24,18 @@ export const STANDARD_TEMPLATES: Template[] = [
 
 const DELAY_FAULT = `Enter a whole number of days, from 1 to ${LONGEST_DELAY_DAYS}.`;
 
-function words(what: string, limit: number) {
-  return z.string().check(
-    z.overwrite((text) => text.replace(/\s+/g, " ").trim()),
-    z.refine((text) => foldText(text) !== "", `Give the template a ${what}.`),
-    z.refine((text) => [...text].length <= limit, `Keep the ${what} to ${limit} characters.`),
-  );
-}
-
 /** The rules of a template, for the engine and for the form's resolver. The delay arrives as it was typed. */
 export function templateRules(others: Pick<Template, "name">[]) {
   const isFree = (name: string) => others.every((other) => foldText(other.name) !== foldText(name));
   const readDays = (typed: string | number) =>
     Number(/^(\d+)(?: ?d(?:ays?)?)?$/.exec(foldText(String(typed)))?.[1] ?? 0);
   return z.object({
-    name: words("name", NAME_LIMIT).check(z.refine(isFree, "Another template has that name.")),
-    nextStep: words("next step", NEXT_STEP_LIMIT),
-    delayDays: z.pipe(
-      z.pipe(z.union([z.string(), z.number()]), z.transform(readDays)),
-      z.number(DELAY_FAULT).check(z.gte(1, DELAY_FAULT), z.lte(LONGEST_DELAY_DAYS, DELAY_FAULT)),
-    ),
+    name: lineRule("template", "name", NAME_LIMIT).refine(isFree, "Another template has that name."),
+    nextStep: lineRule("template", "next step", NEXT_STEP_LIMIT),
+    delayDays: z
+      .union([z.string(), z.number()])
+      .transform(readDays)
+      .refine((days) => days >= 1 && days <= LONGEST_DELAY_DAYS, DELAY_FAULT),
   });
 }
 
