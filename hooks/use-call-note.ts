@@ -1,6 +1,5 @@
 import { useState } from "react";
 
-import { subjectOfCall } from "@/lib/notes/types";
 import { drafts } from "@/runtime/notes";
 
 import { useCall } from "./use-calls";
@@ -11,7 +10,7 @@ export function useCallNote(callId: string) {
   const found = useCall(callId);
   const [wasOpen] = useState(() => drafts.peek(callId) !== undefined);
   // The draft is read beside the call, not after it. Only a conference's later people turn out to share another's.
-  const { id } = subjectOfCall(found.data ?? { id: callId, number: null });
+  const id = found.data?.noteId ?? callId;
   const opened = useDraft({ id, callId: id });
   const call = found.data;
   const draft = opened.data;

@@ -1,7 +1,9 @@
 import { keepPreviousData } from "@tanstack/react-query";
 
 import { calls, notes } from "@/drizzle/schema";
+import type { ShownCall } from "@/lib/calls/records";
 import type { Someone } from "@/lib/contacts/party";
+import { otherConferenceNotes } from "@/lib/notes/conference";
 import { lastNoteAbout, notesAbout } from "@/lib/notes/queries";
 import { db } from "@/runtime/context";
 
@@ -19,5 +21,12 @@ export function useNotesAbout({ contactId, numberKey }: Someone, limit: number) 
   const read = () => notesAbout(db, { contactId, numberKey }, limit);
   return useRecords(["notes-about", contactId, numberKey, limit], [notes, calls], read, {
     placeholderData: keepPreviousData,
+  });
+}
+
+export function useOtherConferenceNotes({ conferenceId, noteId }: ShownCall) {
+  const read = () => otherConferenceNotes(db, conferenceId ?? "", noteId);
+  return useRecords(["conference-notes", conferenceId, noteId], [notes, calls], read, {
+    enabled: conferenceId !== null,
   });
 }

@@ -5,7 +5,6 @@ import { Sheet } from "@/components/ui/sheet";
 import { Loaded } from "@/components/ui/states";
 import { useReportCutOff } from "@/hooks/use-cut-off-typing";
 import { useDraft } from "@/hooks/use-draft";
-import { subjectOfCall } from "@/lib/notes/types";
 
 import { NoteBox } from "./note-box";
 import { TemplateChips } from "./template-chips";
@@ -18,7 +17,7 @@ interface LiveNoteSheetProps {
 
 /** The note of a call that is still going on. The post-call screen carries on with the same draft. */
 export function LiveNoteSheet({ callId, number, onClose }: LiveNoteSheetProps) {
-  const opened = useDraft(subjectOfCall({ id: callId, number }));
+  const opened = useDraft({ id: callId, callId, number });
   useReportCutOff(callId);
   return (
     <Sheet title="During the call" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>

@@ -2,7 +2,8 @@ import { useDeferredValue } from "react";
 import { View } from "react-native";
 
 import { SummaryCard } from "@/components/summary/summary-card";
-import { Card, SectionLabel } from "@/components/ui/card";
+import { TaskRow } from "@/components/tasks/task-row";
+import { Card, CardList, SectionLabel } from "@/components/ui/card";
 import { ErrorGuard } from "@/components/ui/error-guard";
 import { useNotePlan } from "@/hooks/use-note-plan";
 import type { OpenDraft } from "@/lib/notes/drafts";
@@ -10,7 +11,6 @@ import type { OpenDraft } from "@/lib/notes/drafts";
 import { ActionItems } from "./action-items";
 import { CallbackSection, type CallbackOptions } from "./callback-section";
 import { NoteComposer } from "./note-composer";
-import { NoteTasks } from "./note-tasks";
 import { TemplateChips } from "./template-chips";
 
 interface NoteEditorProps extends CallbackOptions {
@@ -51,7 +51,13 @@ export function NoteEditor({ draft, justEnded = false, ...options }: NoteEditorP
         </ErrorGuard>
       )}
       {!justEnded && callback}
-      {drawRest && <NoteTasks title={callId ? "Tasks from this call" : "Tasks from this note"} tasks={listed} />}
+      {drawRest && (
+        <CardList
+          title={callId ? "Tasks from this call" : "Tasks from this note"}
+          items={listed}
+          draw={(task) => <TaskRow task={task} />}
+        />
+      )}
     </>
   );
 }

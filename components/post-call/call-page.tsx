@@ -14,6 +14,7 @@ import { wentUnanswered } from "@/lib/notes/callbacks";
 import { formatNumber } from "@/lib/numbers/engine";
 
 import { CallHeading, NoSuchCall } from "./call-heading";
+import { ConferenceNotes } from "./conference-notes";
 
 function CallTime({ call: { startedAt, name, number } }: { call: ShownCall }) {
   const region = useHomeRegion();
@@ -53,6 +54,7 @@ export function CallPage({ callId, remind }: { callId: string; remind: boolean }
                 startPicking={remind}
                 unanswered={wentUnanswered(found.call)}
               />
+              <ConferenceNotes call={found.call} />
             </ScrollBody>
           ) : (
             <NoSuchCall />

@@ -9,6 +9,7 @@ import { wentUnanswered } from "@/lib/notes/callbacks";
 import { callEngine } from "@/runtime/calls";
 
 import { CallHeading, EarlyHeading, NoSuchCall } from "./call-heading";
+import { ConferenceNotes } from "./conference-notes";
 import { PreviousNote } from "./previous-note";
 import { StrayTapShield } from "./stray-tap-shield";
 
@@ -29,6 +30,7 @@ export function PostCallScreen({ callId }: { callId: string }) {
                 {found.call ? <CallHeading call={found.call} /> : <EarlyHeading party={found.draft.get().party} />}
                 <PreviousNote draft={found.draft} />
                 <NoteEditor draft={found.draft} justEnded unanswered={found.call && wentUnanswered(found.call)} />
+                {found.call && <ConferenceNotes call={found.call} />}
               </ScrollBody>
             ) : (
               <NoSuchCall />

@@ -3,6 +3,7 @@ import { and, between, desc, eq, getTableColumns, getTableName, ne, notInArray }
 import { calls, contacts, deletions } from "@/drizzle/schema";
 import { identifyParty, presentIdentity } from "@/lib/contacts/party";
 import type { Queries } from "@/lib/database/types";
+import { noteIdOfCall } from "@/lib/notes/conference";
 import { numberKeyOf } from "@/lib/numbers/engine";
 import { foldText } from "@/lib/text/fold";
 import type { EndedCall } from "@/modules/telecom/types";
@@ -14,11 +15,11 @@ const LOG_DRIFT_MS = 2000;
 
 const withIdentity = (db: Queries) =>
   db
-    .select({ ...getTableColumns(calls), ...presentIdentity(calls) })
+    .select({ ...getTableColumns(calls), ...presentIdentity(calls), noteId: noteIdOfCall })
     .from(calls)
     .leftJoin(contacts, eq(contacts.id, calls.contactId));
 
-/** A call record, with its contact's present name and photo. */
+/** A call record, with its contact's present name and photo, and the id of its note. */
 export type ShownCall = Awaited<ReturnType<typeof withIdentity>>[number];
 
 export async function readCall(db: Queries, id: string): Promise<ShownCall | null> {

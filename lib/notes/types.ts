@@ -33,12 +33,6 @@ export const NO_CONTENT: NoteContent = {
   movedTaskId: null,
 };
 
-/** A conference's people share the note of its first call. */
-export function subjectOfCall(call: { id: string; conferenceId?: string | null; number: string | null }): NoteSubject {
-  const id = call.conferenceId ?? call.id;
-  return { id, callId: id, number: call.number };
-}
-
 /** An emoji alone says nothing that could be summarised or read back. */
 export function isEmptyNote({ text, templates }: Pick<Note, "text" | "templates">): boolean {
   return text.trim() === "" && templates.length === 0;

@@ -4,19 +4,17 @@ import { calls, contacts, notes, tasks } from "@/drizzle/schema";
 import { presentIdentity, SOMEONE } from "@/lib/contacts/party";
 import { placeholders, prepared } from "@/lib/database/prepared";
 import type { Queries } from "@/lib/database/types";
+import { noteIdOfCall } from "@/lib/notes/conference";
 import { unfinished } from "@/lib/tasks/queries";
 
 const PAGE_SIZE = 30;
 const NOTE_PREVIEW_LENGTH = 160;
 
-/** A conference's people share the note and the tasks of its first call. */
-const firstCallId = sql`coalesce(${calls.conferenceId}, ${calls.id})`;
-
 /** A callback marks the call that it came from, and the latest call with that number. */
 const hasOpenCallback = sql<boolean>`exists (
   select 1 from ${tasks} indexed by tasks_by_number
   where ${tasks.numberKey} = ${calls.numberKey} and ${tasks.type} = 'callback' and ${unfinished()}
-  and (${tasks.callId} = ${firstCallId} or not exists (
+  and (${tasks.callId} = ${noteIdOfCall} or not exists (
     select 1 from ${calls} as later where later.numberKey = ${calls.numberKey} and later.startedAt > ${calls.startedAt})))`;
 
 /** Calls as their rows show them, newest first. */
@@ -33,7 +31,7 @@ export function selectListedCalls(db: Queries, where: SQL | undefined, limit: nu
     })
     .from(calls)
     .leftJoin(contacts, eq(contacts.id, calls.contactId))
-    .leftJoin(notes, eq(notes.id, firstCallId))
+    .leftJoin(notes, eq(notes.id, noteIdOfCall))
     .where(where)
     .orderBy(desc(calls.startedAt), desc(calls.id))
     .limit(limit);

@@ -199,6 +199,32 @@ test("a conference's first person can be dropped alone", async ({ phone, page })
   expect(await states(phone)).toEqual(["active"]);
 });
 
+test("a note on a conference's second line stays that person's, even once it is cleared", async ({ phone, page }) => {
+  await phone.start(CONTACTS);
+  await phone.answer();
+  await phone.answer({ number: OMAR.phones[0] });
+  await phone.button("Note").click();
+  await phone.note.fill("Omar has the keys");
+  await phone.button("Done").click();
+  await phone.button("Merge").click();
+  await phone.button("End call").click();
+
+  await phone.note.fill("Both agreed");
+  const others = page.getByRole("list", { name: "Also noted in this conference" }).filter({ visible: true });
+  await others.getByRole("button", { name: /Omar has the keys/ }).click();
+  await expect(others).toContainText("Both agreed");
+  await expect(phone.note).toHaveValue("Omar has the keys");
+  await phone.button("Delete note").click();
+  await phone.button("Delete").click();
+  await page.reload();
+  await phone.note.fill("Omar has the van");
+  await phone.button("Save").click();
+
+  await phone.tab("Recents").click();
+  await expect(page.getByRole("button", { name: /^Omar Reyes.*Omar has the van/ })).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Mara Quill.*Both agreed/ })).toBeVisible();
+});
+
 test("a bar leads back to the call from a tab and from a page", async ({ phone, page }) => {
   const bar = page.getByRole("button", { name: "Return to call · Mara Quill" });
   await phone.start(CONTACTS);
