@@ -18,20 +18,24 @@ const LINE_TEXTS = {
   ending: "Call ended",
 };
 
+const MOST_SHOWN: Partial<Record<NoticeKind, number>> = { missed: 7, note: 3 };
+
 const callerTitle = (caller: Pick<EndedCall, "name" | "number">) => caller.name ?? caller.number ?? "Number withheld";
 
 /** The notifications that the Kotlin module posts. */
 export function createNotices({ shade, permissions }: Handset) {
+  /** Newest first. */
+  const shownOf = (kind: NoticeKind) =>
+    shade.entries().filter(({ id, owner }) => owner === NOTICE_OWNER && id.startsWith(`${kind}:`));
+
   function post(kind: NoticeKind, callId: string, entry: Omit<ShadeEntry, "id" | "owner">) {
     if (permissions.status("notifications") === "denied") return;
     shade.post({ ...entry, id: `${kind}:${callId}`, owner: NOTICE_OWNER });
+    for (const { id } of shownOf(kind).slice(MOST_SHOWN[kind] ?? Infinity)) shade.remove(id);
   }
 
   function clear(kind: NoticeKind, callId?: string) {
-    for (const { id, owner } of shade.entries()) {
-      const matches = callId === undefined ? id.startsWith(`${kind}:`) : id === `${kind}:${callId}`;
-      if (owner === NOTICE_OWNER && matches) shade.remove(id);
-    }
+    for (const { id } of shownOf(kind)) if (callId === undefined || id === `${kind}:${callId}`) shade.remove(id);
   }
 
   return {

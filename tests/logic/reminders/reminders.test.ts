@@ -295,6 +295,23 @@ describe("Android's faults", () => {
     expect([await countOverdueCallbacks(rig.db, rig.in(0)), rig.log.failures]).toEqual([1000, []]);
   });
 
+  test("a day of calls on a locked phone leaves room in the shade for its reminders", async () => {
+    const rig = await reminderRig();
+    for (let n = 1; n <= 24; n++) await rig.promise(n);
+    await rig.handset.setLocked(true);
+    for (let n = 0; n < 60; n++) {
+      await rig.takeCall();
+      await rig.telephony.controls.remoteHangUp();
+      await rig.telephony.controls.missCallWhileDead({ number: `+1202555${1000 + n}` });
+    }
+    await rig.handset.killApp();
+    await rig.wait(25);
+    const shown = (title) => rig.shade().filter((entry) => entry.title.includes(title));
+    expect(shown("Call back")).toHaveLength(24);
+    expect([shown("Add a note").length, shown("Missed call").length]).toEqual([3, 7]);
+    expect(shown("Missed call")[0].body).toBe("+12025551059");
+  });
+
   test("with the app closed, a notice comes before the shade fills", async () => {
     const rig = await reminderRig();
     for (let n = 1; n <= 60; n++) await rig.promise(n);
