@@ -6,6 +6,7 @@ import { requestedScreen, requestScreen } from "./navigation";
 import { isInForeground, onForeground } from "./phone/foreground";
 import { telecom } from "./phone/telecom";
 import { refreshPhoneAccess } from "./phone-access";
+import { afterEachResume } from "./resume";
 import { settings } from "./settings";
 import { showFailure } from "./toast";
 
@@ -48,16 +49,18 @@ function afterErase() {
   callPlacer.store.setState({ nextLabelIds: [] });
 }
 
-function catchUp() {
+function arrive() {
   // Someone who tapped a phone link wants the keypad. The last call stays in the queue.
   const arrival = takeDialIntent() ? callEngine.skipPostCall() : openPostCallIfDue();
-  Promise.all([arrival, callEngine.fillFromLog()]).catch(showFailure);
+  arrival.catch(showFailure);
 }
+
+const catchUp = () => Promise.all([refreshPhoneAccess(), callEngine.fillFromLog()]).catch(showFailure);
 
 /** Keeps the app in step with the phone's calls, from start-up on. */
 export async function watchCalls(): Promise<void> {
   telecom.addListener("onJournalAppended", () => void callEngine.drainJournal().catch(showFailure));
-  telecom.addListener("onDialIntent", catchUp);
+  telecom.addListener("onDialIntent", arrive);
   requestedScreen.subscribe(({ path }) => {
     if (!path?.startsWith("/post-call/")) return;
     postCallVisits++;
@@ -76,11 +79,10 @@ export async function watchCalls(): Promise<void> {
     if (before.historyStartsAt !== null && next.historyStartsAt !== before.historyStartsAt) afterErase();
     if (next.simRegion === null && before.simRegion !== null) refreshPhoneAccess().catch(showFailure);
   });
-  onForeground(() => {
-    refreshPhoneAccess().catch(showFailure);
-    catchUp();
-  });
+  onForeground(arrive);
+  afterEachResume(catchUp);
   mirrorHaptics();
   mirrorSimChoice();
-  await refreshPhoneAccess().finally(catchUp);
+  await refreshPhoneAccess().finally(arrive);
+  callEngine.fillFromLog().catch(showFailure);
 }

@@ -4,10 +4,10 @@ import { createContactEngine } from "@/lib/contacts/engine";
 import { context } from "./context";
 import { homeRegion, locale } from "./locale";
 import { contactsApi } from "./phone/contacts";
-import { onForeground } from "./phone/foreground";
+import { afterEachResume } from "./resume";
 import { settings } from "./settings";
 
-/** An account's sync reports each contact that it writes, and a hang-up has the post-call screen to draw first. */
+/** An account's sync reports each contact that it writes. */
 const SETTLE_MS = 200;
 let settling: ReturnType<typeof setTimeout> | undefined;
 
@@ -32,6 +32,6 @@ export function startContacts(): void {
       mirroredUnder = conditions();
     });
   }
-  onForeground(refreshSoon);
+  afterEachResume(contactEngine.refresh);
   void contactEngine.refresh();
 }

@@ -2,7 +2,7 @@ import { syncsDaily } from "@/lib/sync/schedule";
 
 import { wakeForSync } from "./phone/background";
 import { clock } from "./phone/clock";
-import { onForeground } from "./phone/foreground";
+import { afterEachResume } from "./resume";
 import { settings } from "./settings";
 import { syncEngine } from "./sync";
 import { showFailure } from "./toast";
@@ -19,7 +19,7 @@ function followSwitch(): void {
 
 export function startDailySync(): void {
   settings.store.subscribe((next, before) => syncsDaily(next) !== syncsDaily(before) && followSwitch());
-  onForeground(() => void syncIfDue());
+  afterEachResume(() => void syncIfDue());
   clock.onJump(() => void syncIfDue());
   followSwitch();
 }

@@ -3,7 +3,7 @@ import { createStore } from "zustand/vanilla";
 
 import { createFormats } from "@/lib/time/formats";
 
-import { onForeground } from "./phone/foreground";
+import { afterEachResume } from "./resume";
 import { settings } from "./settings";
 
 function readLocale() {
@@ -26,7 +26,7 @@ function withFormats(read: ReturnType<typeof readLocale>) {
 /** The phone's locale, clock style and zone. A formatter keeps the zone that it was made in, so travel renews them. */
 export const locale = createStore(() => withFormats(readLocale()));
 
-onForeground(() => {
+afterEachResume(() => {
   const { formats: _formats, ...known } = locale.getState();
   const read = readLocale();
   if (JSON.stringify(read) !== JSON.stringify(known)) locale.setState(withFormats(read));

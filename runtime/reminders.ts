@@ -4,9 +4,9 @@ import { createReminderPhone } from "@/lib/reminders/notifications.device";
 import { placeCall } from "./calls";
 import { context } from "./context";
 import { requestScreen } from "./navigation";
-import { onForeground } from "./phone/foreground";
 import { alarms, notifications } from "./phone/notifications";
 import { telecom } from "./phone/telecom";
+import { afterEachResume } from "./resume";
 import { settings } from "./settings";
 import { taskEngine } from "./tasks";
 import { showFailure } from "./toast";
@@ -24,7 +24,7 @@ export const reminderEngine = createReminderEngine({
 export function startReminders(): void {
   const reconcile = () => reminderEngine.reconcile().catch(showFailure);
   reminderEngine.watch(showFailure);
-  onForeground(reconcile);
+  afterEachResume(reconcile);
   settings.store.subscribe((now, before) => now.repeatReminders !== before.repeatReminders && reconcile());
   void reconcile();
 }

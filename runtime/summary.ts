@@ -12,9 +12,9 @@ import type { SummaryServer } from "@/lib/summary/types";
 
 import { context, db } from "./context";
 import { clock } from "./phone/clock";
-import { onForeground } from "./phone/foreground";
 import { summaryMode, watchOnline } from "./phone/network";
 import { secrets } from "./phone/secrets";
+import { afterEachResume } from "./resume";
 import { settings } from "./settings";
 import { showFailure } from "./toast";
 
@@ -51,7 +51,7 @@ async function waitForNextRetry() {
 export function startSummaries(): void {
   onlineManager.setEventListener(watchOnline);
   onlineManager.subscribe((online) => online && runAll());
-  onForeground(runAll);
+  afterEachResume(runAll);
   clock.onJump(runDue);
   db.onChange((tables) => void (tables.has("summaries") && waitForNextRetry().catch(showFailure)));
   runAll();

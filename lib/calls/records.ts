@@ -1,7 +1,8 @@
-import { and, between, desc, eq, getTableColumns, getTableName, ne, notInArray } from "drizzle-orm";
+import { and, between, desc, eq, getTableColumns, getTableName, ne, notInArray, sql } from "drizzle-orm";
 
 import { calls, contacts, deletions } from "@/drizzle/schema";
 import { identifyParty, presentIdentity } from "@/lib/contacts/party";
+import { prepared } from "@/lib/database/prepared";
 import type { Queries } from "@/lib/database/types";
 import { noteIdOfCall } from "@/lib/notes/conference";
 import { numberKeyOf } from "@/lib/numbers/engine";
@@ -22,8 +23,10 @@ const withIdentity = (db: Queries) =>
 /** A call record, with its contact's present name and photo, and the id of its note. */
 export type ShownCall = Awaited<ReturnType<typeof withIdentity>>[number];
 
+const callById = prepared((db) => withIdentity(db).where(eq(calls.id, sql.placeholder("id"))));
+
 export async function readCall(db: Queries, id: string): Promise<ShownCall | null> {
-  return (await withIdentity(db).where(eq(calls.id, id)).get()) ?? null;
+  return (await callById(db).get({ id })) ?? null;
 }
 
 /** Newest first. */

@@ -3,6 +3,7 @@ import { and, eq, isNotNull, isNull, or } from "drizzle-orm";
 
 import { contacts, reminders, tasks, type Reminder } from "@/drizzle/schema";
 import { presentIdentity } from "@/lib/contacts/party";
+import { prepared } from "@/lib/database/prepared";
 import type { Queries } from "@/lib/database/types";
 import { unfinished } from "@/lib/tasks/queries";
 import type { TaskPriority, TaskType } from "@/lib/tasks/types";
@@ -16,17 +17,24 @@ const REMEMBERED_DAYS = 7;
 type DueRow = [string, string, TaskType, TaskPriority, number, number, string | null, string | null, string | null];
 type ProgressRow = [string, number, Reminder["stage"], number];
 
-// These two run after every change to a task, and drizzle's own mapping of the rows would be a third of that time.
-
-export async function readDueTasks(db: Queries): Promise<DueTask[]> {
+const dueTasks = prepared((db) => {
   const { id, title, type, priority, dueAt, updatedAt, number, notificationId } = tasks;
-  const rows = await db
+  return db
     .select({ id, title, type, priority, dueAt, updatedAt, number, notificationId, name: presentIdentity(tasks).name })
     .from(tasks)
     .leftJoin(contacts, eq(contacts.id, tasks.contactId))
     .where(and(unfinished(), isNotNull(dueAt)))
-    .orderBy(dueAt, id)
-    .values();
+    .orderBy(dueAt, id);
+});
+
+const allProgress = prepared((db) => {
+  const { taskId, dueAt, stage, alertAt } = reminders;
+  return db.select({ taskId, dueAt, stage, alertAt }).from(reminders);
+});
+
+// These two run after every change to a task, and drizzle's own mapping of the rows would be a third of that time.
+export async function readDueTasks(db: Queries): Promise<DueTask[]> {
+  const rows = await dueTasks(db).values();
   return (rows as DueRow[]).map(([id, title, type, priority, due, updated, number, notificationId, name]) => {
     const [dueAt, updatedAt] = [new Date(due), new Date(updated)];
     return { id, title, type, priority, dueAt, updatedAt, number, notificationId, name };
@@ -34,8 +42,7 @@ export async function readDueTasks(db: Queries): Promise<DueTask[]> {
 }
 
 export async function readProgress(db: Queries): Promise<Map<string, Reminder>> {
-  const { taskId, dueAt, stage, alertAt } = reminders;
-  const rows = await db.select({ taskId, dueAt, stage, alertAt }).from(reminders).values();
+  const rows = await allProgress(db).values();
   return new Map(
     (rows as ProgressRow[]).map(([taskId, due, stage, alert]) => [
       taskId,
