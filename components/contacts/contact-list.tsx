@@ -1,10 +1,12 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { useDeferredValue, useRef, useState } from "react";
 import { View } from "react-native";
 
 import { SearchField } from "@/components/ui/field";
 import { ListHeading } from "@/components/ui/list-row";
-import { EmptyState } from "@/components/ui/states";
+import { LongList } from "@/components/ui/long-list";
+import { EmptyState, LoadingState } from "@/components/ui/states";
+import { useFavourites } from "@/hooks/use-contacts";
 import { useHomeRegion } from "@/hooks/use-region";
 import { alphabetise } from "@/lib/contacts/alphabet";
 import type { DirectoryEntry } from "@/lib/contacts/directory";
@@ -18,10 +20,12 @@ import { IndexBar } from "./index-bar";
 function Alphabetical({ directory }: { directory: DirectoryEntry[] }) {
   const list = useRef<FlashListRef<string | DirectoryEntry>>(null);
   const { rows, starts } = alphabetise(directory);
+  // A strip that came later would push the list down, and put a one-tap call under the thumb.
+  if (useFavourites().isPending) return <LoadingState />;
   return (
     <View className="flex-1 flex-row">
       <View className="flex-1">
-        <FlashList
+        <LongList
           ref={list}
           data={rows}
           keyExtractor={(row) => (typeof row === "string" ? row : row.id)}
@@ -30,8 +34,6 @@ function Alphabetical({ directory }: { directory: DirectoryEntry[] }) {
             typeof item === "string" ? <ListHeading>{item}</ListHeading> : <ContactRow contact={item} />
           }
           ListHeaderComponent={FavouritesStrip}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
         />
       </View>
@@ -50,13 +52,11 @@ function Matches({ directory, terms }: { directory: DirectoryEntry[]; terms: Sea
     return <EmptyState icon="person-search" title="Nobody matches" message="Try part of a name, a firm or a number." />;
   }
   return (
-    <FlashList
+    <LongList
       key={terms.text}
       data={matches}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ContactRow contact={item} fragments={terms.fragments} />}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
     />
   );
 }

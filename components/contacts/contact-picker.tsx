@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useDeferredValue, useState } from "react";
 import { View } from "react-native";
 
@@ -6,6 +5,7 @@ import { Avatar } from "@/components/ui/avatar";
 import { SearchField } from "@/components/ui/field";
 import { IconTile } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
+import { LongList } from "@/components/ui/long-list";
 import { Overlay } from "@/components/ui/overlay";
 import { Page } from "@/components/ui/screen";
 import { EmptyState, Loaded } from "@/components/ui/states";
@@ -58,11 +58,10 @@ export function ContactPicker({ title = "Choose a contact", onPick, onClose }: C
           )}
           <Loaded query={directory}>
             {() => (
-              <FlashList
+              <LongList
                 key={terms?.text}
                 data={lines}
                 keyExtractor={({ contact, phone }) => `${contact.id} ${phone.number}`}
-                keyboardShouldPersistTaps="handled"
                 renderItem={({ item: { contact, phone } }) => (
                   <ListRow
                     title={contact.name}

@@ -1,7 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 
 import { ListHeading } from "@/components/ui/list-row";
+import { LongList } from "@/components/ui/long-list";
 import { EmptyState, Loaded } from "@/components/ui/states";
 import { useRecents } from "@/hooks/use-recents";
 import { useDateWords } from "@/hooks/use-time";
@@ -16,13 +16,11 @@ function DayHeading({ day }: { day: Date }) {
 
 function CallsByDay({ calls, loadMore }: { calls: ListedCall[]; loadMore: () => void }) {
   return (
-    <FlashList
+    <LongList
       data={withDayHeadings(calls)}
       keyExtractor={(row) => (row instanceof Date ? `day ${row.getTime()}` : row.id)}
       getItemType={(row) => (row instanceof Date ? "day" : "call")}
       renderItem={({ item }) => (item instanceof Date ? <DayHeading day={item} /> : <CallRow call={item} />)}
-      // Holding the list's place would leave a new call above the top edge.
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={loadMore}
       onEndReachedThreshold={1.5}
     />

@@ -1,7 +1,8 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import type { FlashListProps } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 
 import { ListHeading } from "./list-row";
+import { LongList } from "./long-list";
 
 export interface SectionRow {
   key: string;
@@ -27,14 +28,11 @@ type Props = Pick<
 /** One virtualised list of unlike sections. */
 export function SectionedList({ rows, ...props }: Props & { rows: SectionRow[] }) {
   return (
-    <FlashList
+    <LongList
       data={rows}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       renderItem={({ item }) => item.draw()}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       {...props}
     />
   );

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, isNull, ne, sql } from "drizzle-orm";
+import { and, eq, inArray, isNotNull, isNull, ne, or, sql } from "drizzle-orm";
 
 import { contactChoices, contacts } from "@/drizzle/schema";
 import type { EngineContext } from "@/lib/context";
@@ -27,7 +27,14 @@ export const isFavourite = sql<boolean>`coalesce((
 
 export function readFavourites(db: Queries) {
   const { id, name, photoUri, phones } = contacts;
-  return db.select({ id, name, photoUri, phones }).from(contacts).where(isFavourite).orderBy(contacts.sortKey);
+  const chosen = db.select({ id: contactChoices.contactId }).from(contactChoices);
+  const mayBe = or(eq(contacts.starred, true), inArray(id, chosen));
+  // The plus sorts the few that match. The index would lead SQLite to every contact's row, out of order.
+  return db
+    .select({ id, name, photoUri, phones })
+    .from(contacts)
+    .where(and(mayBe, isFavourite))
+    .orderBy(sql`+${contacts.sortKey}`);
 }
 
 const filledSlots = prepared((db) =>
