@@ -83,6 +83,16 @@ export function CallbackSection({
 
   return (
     <View className="gap-2">
+      {/* Above the times, or a small phone would hide the question behind Save. */}
+      {earlier && (
+        <EarlierCallback
+          key={earlier.id}
+          task={earlier}
+          newTime={unanswered && !callback ? null : dueAt}
+          onMove={(at) => set.run(at, earlier)}
+          onKeep={() => setKept([...kept, earlier.id])}
+        />
+      )}
       <SectionLabel>
         {unanswered && earlier && !callback ? "No answer. Move the callback to" : "When to call back"}
       </SectionLabel>
@@ -97,15 +107,6 @@ export function CallbackSection({
         />
       )}
       {dueAt && <ReminderWarning />}
-      {earlier && (
-        <EarlierCallback
-          key={earlier.id}
-          task={earlier}
-          newTime={unanswered && !callback ? null : dueAt}
-          onMove={(at) => set.run(at, earlier)}
-          onKeep={() => setKept([...kept, earlier.id])}
-        />
-      )}
       {picking && (
         <ScheduleSheet
           title="Schedule callback"

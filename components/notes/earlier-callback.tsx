@@ -7,10 +7,8 @@ import { Chip, ChipWrap } from "@/components/ui/chip";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import type { Task } from "@/drizzle/schema";
-import { useAction } from "@/hooks/use-action";
+import { useTaskActions } from "@/hooks/use-task-actions";
 import { useDateWords } from "@/hooks/use-time";
-import { taskEngine } from "@/runtime/tasks";
-import { showUndo } from "@/runtime/toast";
 
 interface EarlierCallbackProps {
   task: Task;
@@ -24,11 +22,7 @@ interface EarlierCallbackProps {
 export function EarlierCallback({ task, newTime, onMove, onKeep }: EarlierCallbackProps) {
   const { now, moment } = useDateWords();
   const [picking, setPicking] = useState(false);
-  const complete = useAction(async () => {
-    await taskEngine.complete(task.id);
-    showUndo("Callback marked done", () => taskEngine.reopen(task.id));
-  });
-
+  const { setDone } = useTaskActions();
   function pick(at: Date) {
     setPicking(false);
     onMove(at);
@@ -48,7 +42,7 @@ export function EarlierCallback({ task, newTime, onMove, onKeep }: EarlierCallba
         </View>
       </View>
       <ChipWrap>
-        <Chip label="Mark done" onPress={complete.run} />
+        <Chip label="Mark done" onPress={() => setDone(task.id, true)} />
         <Chip label="Move it" onPress={() => (newTime && newTime > now ? onMove(newTime) : setPicking(true))} />
         {newTime && <Chip label="Keep both" onPress={onKeep} />}
       </ChipWrap>

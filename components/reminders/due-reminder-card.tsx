@@ -9,13 +9,13 @@ import { Text } from "@/components/ui/text";
 import { useAction } from "@/hooks/use-action";
 import { usePlaceCall } from "@/hooks/use-place-call";
 import { useNoteBehind } from "@/hooks/use-reminders";
+import { useTaskActions } from "@/hooks/use-task-actions";
 import { useTask } from "@/hooks/use-tasks";
 import { useDateWords } from "@/hooks/use-time";
 import type { NamedTask } from "@/lib/tasks/queries";
 import { SNOOZE_MINUTES, type SnoozeMinutes } from "@/lib/tasks/types";
 import { reminderEngine } from "@/runtime/reminders";
 import { taskEngine } from "@/runtime/tasks";
-import { showUndo } from "@/runtime/toast";
 
 import { ScheduleSheet } from "./schedule-sheet";
 
@@ -35,11 +35,11 @@ function Postpone({ task, dueAt }: { task: NamedTask; dueAt: Date }) {
             key={minutes}
             label={`${minutes} min`}
             name={`Snooze ${minutes} min`}
-            className="px-2.5"
+            className="px-2"
             onPress={() => snooze.run(minutes)}
           />
         ))}
-        <Chip label="Another time" className="px-2.5" onPress={() => setPicking(true)} />
+        <Chip label="Another time" className="px-2" onPress={() => setPicking(true)} />
       </ChipWrap>
       {picking && <ScheduleSheet initial={dueAt} onPick={move.run} onClose={() => setPicking(false)} />}
     </View>
@@ -50,10 +50,7 @@ function PromiseCard({ task, dueAt }: { task: NamedTask; dueAt: Date }) {
   const { now, moment } = useDateWords();
   const placeCall = usePlaceCall();
   const note = useNoteBehind(task).data ?? task.context;
-  const complete = useAction(async () => {
-    if (!(await taskEngine.complete(task.id))) return;
-    showUndo("Marked as done", () => taskEngine.reopen(task.id));
-  });
+  const { setDone } = useTaskActions();
   const { number, simSlot } = task;
   const isDue = dueAt <= now;
   const lead = !isDue && task.status === "snoozed" ? "Snoozed until" : "Due";
@@ -87,7 +84,7 @@ function PromiseCard({ task, dueAt }: { task: NamedTask; dueAt: Date }) {
             onPress={() => placeCall({ number, simSlot })}
           />
         )}
-        <Button label="Done" icon="check" look="tinted" className="flex-1" onPress={complete.run} />
+        <Button label="Done" icon="check" look="tinted" className="flex-1" onPress={() => setDone(task.id, true)} />
       </View>
       <Postpone task={task} dueAt={dueAt} />
     </Card>

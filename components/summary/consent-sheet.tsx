@@ -16,9 +16,13 @@ const FIELDS = [
   "The templates that you tapped",
 ];
 
-export function ConsentSheet({ onClose }: { onClose: () => void }) {
+export function ConsentSheet({ onAgreed, onClose }: { onAgreed?: () => void; onClose: () => void }) {
   const server = useSummaryServer();
-  const agree = useAction(() => summaryEngine.giveConsent().then(onClose));
+  const agree = useAction(async () => {
+    await summaryEngine.giveConsent();
+    onClose();
+    onAgreed?.();
+  });
   return (
     <ConfirmSheet title="Turn on AI summaries?" confirmLabel="Turn on" onConfirm={agree.run} onClose={onClose}>
       <Card className="flex-row items-center gap-3 p-3">

@@ -9,11 +9,12 @@ import { IconTile } from "@/components/ui/icon";
 import { Tag } from "@/components/ui/tag";
 import { Text } from "@/components/ui/text";
 import type { Summary } from "@/drizzle/schema";
-import { useAction } from "@/hooks/use-action";
+import { useSummarise } from "@/hooks/use-summarise";
 import { useAutomaticSummary, useOnline, useSummary, useSummaryConsent, useSummaryServer } from "@/hooks/use-summary";
 import type { OpenDraft } from "@/lib/notes/drafts";
 import { NEEDS_CONSENT } from "@/lib/summary/engine";
-import { summaryEngine } from "@/runtime/summary";
+
+import { ConsentSheet } from "./consent-sheet";
 
 const STATUS_TAGS = {
   pending: { label: "Pending", tone: "warning", icon: "schedule" },
@@ -66,7 +67,7 @@ export function SummaryCard({ draft, callId, justEnded, children }: SummaryCardP
   useAutomaticSummary(draft, callId, justEnded);
   const stored = useSummary(callId);
   const consented = useSummaryConsent();
-  const summarise = useAction(() => summaryEngine.summarise(callId, draft.flush()));
+  const { summarise, consentSheet } = useSummarise(draft, callId);
   const summary = stored?.status === "skipped" && stored.outdated ? null : stored;
   const status = summary?.status;
   const outdated = status === "done" && summary?.outdated && "The note has changed since this was written.";
@@ -80,7 +81,7 @@ export function SummaryCard({ draft, callId, justEnded, children }: SummaryCardP
           Summary
         </Text>
         <View aria-live="polite">{status && <Tag {...STATUS_TAGS[status]} />}</View>
-        {!summary && <Button label="Summarise" look="tinted" onPress={summarise.run} className="-my-1.5" />}
+        {!summary && <Button label="Summarise" look="tinted" onPress={summarise} className="-my-1.5" />}
       </View>
       {status === "pending" && consented && <Waiting cause={summary?.cause ?? null} />}
       {status === "failed" && (
@@ -88,7 +89,7 @@ export function SummaryCard({ draft, callId, justEnded, children }: SummaryCardP
           tone="error"
           icon="error-outline"
           message={summary?.cause ?? "It was not written."}
-          action={{ label: "Retry", onPress: summarise.run }}
+          action={{ label: "Retry", onPress: summarise }}
         />
       )}
       {whyAskAgain && (
@@ -96,7 +97,7 @@ export function SummaryCard({ draft, callId, justEnded, children }: SummaryCardP
           <Text variant="detail" className="flex-1">
             {whyAskAgain}
           </Text>
-          <Button label="Summarise" look="tinted" onPress={summarise.run} />
+          <Button label="Summarise" look="tinted" onPress={summarise} />
         </View>
       )}
       {status === "done" && summary && <Written summary={summary} />}
@@ -109,6 +110,7 @@ export function SummaryCard({ draft, callId, justEnded, children }: SummaryCardP
           action={{ label: "Open", onPress: () => router.navigate("/settings/summaries") }}
         />
       )}
+      {consentSheet && <ConsentSheet {...consentSheet} />}
     </Card>
   );
 }

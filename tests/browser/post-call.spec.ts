@@ -170,9 +170,12 @@ test("an open callback is moved in one tap when the call back goes unanswered, a
   await phone.button("Save").click();
   await expectOnlyCallback(page, phone, "Tomorrow, 9:00 AM");
 
+  await page.setViewportSize({ width: 360, height: 640 });
   await phone.answer();
   await phone.button("End call").click();
   await expect(phone.text("Already open · Tomorrow, 9:00 AM")).toBeVisible();
+  for (const control of [phone.button("Mark done"), chip(page, "In 1 hour")])
+    await expect(control).toBeInViewport({ ratio: 1 });
   await phone.button("Mark done").click();
   await expect(phone.text("Already open")).toBeHidden();
 });

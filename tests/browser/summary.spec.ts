@@ -102,6 +102,24 @@ test("with consent off no request is made, and action items are still found", as
   expect(model.requests).toEqual([]);
 });
 
+test("Summarise can ask for consent on the spot, and then sends that note alone", async ({ page, phone, model }) => {
+  await setUp(page, phone, { model, consent: false });
+  await phone.takeCall();
+  await phone.note.fill("an older note");
+  await phone.button("Summarise").click();
+  await phone.button("Save").click();
+  await expect(phone.button("Turn on")).toBeHidden({ timeout: 3000 });
+
+  await callAndWrite(phone);
+  await phone.button("Summarise").click();
+  await phone.button("Turn on").click();
+  await expect(page.getByRole("dialog")).toContainText(new URL(model.endpoint).host);
+  expect(model.requests).toEqual([]);
+  await phone.button("Turn on").click();
+  await expect(phone.text(GOOD_REPLY.summary)).toBeVisible();
+  expect(model.requests.map(({ fields }) => fields.noteText)).toEqual([NOTE]);
+});
+
 test("a keystroke never sends, and Save does not wait for the reply", async ({ page, phone, model }) => {
   model.answer = () => {};
   await setUp(page, phone, { model, premium: true });
