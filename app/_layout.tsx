@@ -6,6 +6,7 @@ import { CallChrome } from "@/components/calls/call-chrome";
 import { PostCallWarmUp } from "@/components/post-call/post-call-warm-up";
 import { RootProviders } from "@/components/root-providers";
 import { useReportDrawn } from "@/components/start/app-root";
+import { ErrorGuard } from "@/components/ui/error-guard";
 import { screenLayout } from "@/components/ui/screen-boundary";
 import { useRequestedScreen } from "@/hooks/use-requested-screen";
 import { useNeutrals, useSystemScheme } from "@/hooks/use-theme";
@@ -28,7 +29,9 @@ function Screens() {
         screenLayout={screenLayout}
         screenOptions={{ headerShown: false, presentation, contentStyle: { backgroundColor: page } }}
       />
-      <PostCallWarmUp />
+      <ErrorGuard fallback={null}>
+        <PostCallWarmUp />
+      </ErrorGuard>
     </CallChrome>
   );
 }

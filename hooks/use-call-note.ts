@@ -16,8 +16,8 @@ export function useCallNote(callId: string) {
   const draft = opened.data;
   return {
     data: call && draft && { call, draft },
-    /** The draft of a call that has only just ended, which is open before the call has been read. */
-    earlyDraft: wasOpen && call === undefined && !found.error ? draft : undefined,
+    /** The draft of a call that has only just ended, which is open before its record is stored, or if it cannot be. */
+    earlyDraft: wasOpen && call === undefined ? draft : undefined,
     error: found.error ?? opened.error,
     refetch: () => [found.refetch(), opened.refetch()],
   };

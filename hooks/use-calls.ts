@@ -1,17 +1,12 @@
 import { calls, contacts } from "@/drizzle/schema";
-import { readCall, readLatestLabels, readWriteUpQueue } from "@/lib/calls/records";
+import { readLatestLabels, readWriteUpQueue } from "@/lib/calls/records";
 import { callEngine } from "@/runtime/calls";
 import { db } from "@/runtime/context";
 
 import { useRecords } from "./use-records";
 
-/** Its data is null when there is no such call. One that has just ended is stored first. */
-export const useCall = (id: string) =>
-  useRecords(
-    ["call", id],
-    [calls, contacts],
-    async () => (await readCall(db, id)) ?? callEngine.drainJournal().then(() => readCall(db, id)),
-  );
+/** Its data is null when there is no such call. */
+export const useCall = (id: string) => useRecords(["call", id], [calls, contacts], () => callEngine.find(id));
 
 /** The calls not yet written up, newest first. */
 export const useWriteUpQueue = () => useRecords(["write-up-queue"], [calls, contacts], () => readWriteUpQueue(db));

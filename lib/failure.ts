@@ -11,6 +11,8 @@ export function parseOrRefuse<Output>(rules: ZodType<Output, ZodTypeDef, unknown
 }
 
 const DISK_FULL = /database or disk is full|SQLITE_FULL|ENOSPC|no space left|quota/i;
+/** SQLite reports some full disks only as this. */
+const DISK_FAULT = /disk I\/O error|SQLITE_IOERR/i;
 
 function rootCause(error: unknown): unknown {
   return error instanceof Error && error.cause ? rootCause(error.cause) : error;
@@ -27,8 +29,8 @@ export function describeFailure(
   otherwise = "That did not work, and nothing was changed. Try again.",
 ): string {
   const cause = rootCause(error);
-  if (!(cause instanceof Refusal) && DISK_FULL.test(String(cause))) {
-    return "The phone's storage is full. Free some space, then try again.";
-  }
+  const report = cause instanceof Refusal ? "" : String(cause);
+  if (DISK_FULL.test(report)) return "The phone's storage is full. Free some space, then try again.";
+  if (DISK_FAULT.test(report)) return "The phone's storage is full or failing. Free some space, then try again.";
   return refusalIn(error)?.message ?? otherwise;
 }

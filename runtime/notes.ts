@@ -11,7 +11,7 @@ const rows = createNoteRows(context);
 
 async function read(subject: NoteSubject) {
   // Only its record says who a call was with, and the post-call screen opens before that is stored.
-  if (subject.callId && subject.number === undefined) await callEngine.drainJournal();
+  if (subject.callId && subject.number === undefined) await callEngine.find(subject.callId);
   return rows.read(subject);
 }
 

@@ -6,7 +6,7 @@ import { createQueue } from "@/lib/queue";
 import type { SettingsStore } from "@/lib/settings/store";
 import type { EndedCall, TelecomModule } from "@/modules/telecom/types";
 
-import { findGaps, storeCalls } from "./records";
+import { findGaps, readCall, storeCalls } from "./records";
 
 const HOUR_MS = 3_600_000;
 /** After this the user has come to the app for something else, and the call only waits in the queue. */
@@ -68,6 +68,9 @@ export function createCallEngine({ db, now, region, settings, telecom }: CallEng
 
   return {
     drainJournal: () => enqueue(drain),
+
+    /** Null when there is no such call. Only one that has just ended waits for a write, so a full disk hides no other. */
+    find: async (id: string) => (await readCall(db, id)) ?? enqueue(drain).then(() => readCall(db, id)),
 
     /** Adds the calls that only the system log has. The first run marks where history starts. */
     fillFromLog: () =>

@@ -78,3 +78,30 @@ test("an error in a screen says so, stays in that screen, and stops no call", as
   await phone.button("Try again").click();
   await expect(phone.button("New task")).toBeVisible();
 });
+
+test("a full disk says so, stops no call, hides no note and loses nothing", async ({ page, phone, baseURL }) => {
+  await phone.start({ contacts: [MARA] });
+  await phone.takeCall();
+  await expect(phone.text(/^Incoming/)).toBeVisible();
+  await phone.button("Save").click();
+  const browser = await page.context().newCDPSession(page);
+  await browser.send("Storage.overrideQuotaForOrigin", { origin: baseURL, quotaSize: 1 });
+  // An open file keeps the room that it was given.
+  await page.goto("/");
+
+  await placeAndAnswerCalls(phone);
+  await phone.simulator.remoteHangUp();
+  await phone.simulator.remoteHangUp();
+  await expect(phone.text(/storage is full/).first()).toBeVisible();
+  await phone.button("Save").click();
+
+  await phone.tab("Recents").click();
+  await page.getByRole("button", { name: /^Mara Quill/ }).click();
+  await phone.note.fill("Wants the blue one");
+  await expect(phone.text("Not stored yet. Your words are still here.")).toBeVisible();
+
+  await browser.send("Storage.overrideQuotaForOrigin", { origin: baseURL });
+  await page.goto("/recents");
+  await expect(phone.text("Wants the blue one")).toBeVisible();
+  await expect(phone.text(/^(Incoming|Outgoing) · SIM/)).toHaveCount(3);
+});
