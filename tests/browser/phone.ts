@@ -6,7 +6,7 @@ export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 
 /** A Monday morning, so that no test depends on the day or the hour that it runs. */
-export const START = "2027-03-01T10:00:00-05:00";
+const START = "2027-03-01T10:00:00-05:00";
 
 export const MARA = { givenName: "Mara", familyName: "Quill", phones: ["+1 202 555 0143"] };
 
