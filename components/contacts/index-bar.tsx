@@ -35,6 +35,7 @@ export function IndexBar({ onJump }: { onJump: (position: number) => void }) {
 
   const drag = Gesture.Pan()
     .activeOffsetY([-6, 6])
+    .onBegin(() => wasDragged.set(false))
     .onStart(() => wasDragged.set(true))
     .onUpdate(({ y }) => {
       const next = clamp(Math.floor((y / height.get()) * LETTER_COUNT), 0, LETTER_COUNT - 1);
@@ -59,7 +60,6 @@ export function IndexBar({ onJump }: { onJump: (position: number) => void }) {
               key={letter}
               role="button"
               aria-label={letter}
-              onPressIn={() => wasDragged.set(false)}
               onPress={() => tap(index)}
               className="flex-1 items-center justify-center active:opacity-50"
             >

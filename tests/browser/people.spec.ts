@@ -21,9 +21,10 @@ test("check 9: tapping Q on the index bar jumps to Mara Quill", async ({ page, p
   await phone.button("I").click();
   await expect(phone.text("Sam Kaker")).toBeInViewport();
 
-  await phone.button("B").hover();
-  await page.mouse.down();
   const { x, y, width, height } = await phone.button("T").boundingBox();
+  await phone.button("B").hover();
+  // A quick thumb is already dragging when the letter hears of its press.
+  await Promise.all([page.mouse.down(), page.mouse.move(x + width / 2, y - 100)]);
   await page.mouse.move(x + width / 2, y + height / 2, { steps: 10 });
   await page.mouse.up();
   await expect(phone.text("Sam Taker")).toBeInViewport();
