@@ -6,7 +6,7 @@ import { z } from "zod/v3";
 import type { Task } from "@/drizzle/schema";
 import { partyOf, type Party } from "@/lib/contacts/party";
 import { inOneHour } from "@/lib/tasks/quick-times";
-import { DEFAULT_PRIORITY, taskRules, type TaskFields } from "@/lib/tasks/types";
+import { DEFAULT_PRIORITY, PLAIN_CALLBACK, taskRules, type TaskFields } from "@/lib/tasks/types";
 import { context } from "@/runtime/context";
 import { taskEngine } from "@/runtime/tasks";
 
@@ -20,7 +20,7 @@ const linkRules = z.object({ numberKey: optionalText, contactId: optionalText, n
 function firstValues(task: Task | null, party: Party): TaskFormValues {
   if (task) return { title: task.title, type: task.type, priority: task.priority, dueAt: task.dueAt, ...partyOf(task) };
   const type = party.number ? "callback" : "todo";
-  const title = party.number ? "Call back" : "";
+  const title = party.number ? PLAIN_CALLBACK : "";
   return { title, type, priority: DEFAULT_PRIORITY[type], dueAt: inOneHour(context.now()), ...party };
 }
 

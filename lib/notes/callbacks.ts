@@ -3,9 +3,9 @@ import { eq } from "drizzle-orm";
 
 import { calls, type CallRecord, type FollowedTask, type Task } from "@/drizzle/schema";
 import { Refusal } from "@/lib/failure";
-import { PAST_TIME } from "@/lib/tasks/types";
+import { PAST_TIME, PLAIN_CALLBACK } from "@/lib/tasks/types";
 
-import { openDesk, PLAIN_CALLBACK, wordingOf, type Desk, type DeskNeeds } from "./desk";
+import { openDesk, wordingOf, type Desk, type DeskNeeds } from "./desk";
 import type { OpenDraft } from "./drafts";
 import { isOpen, isOwnCall, withChoice } from "./plan";
 

@@ -2,14 +2,12 @@ import type { Task } from "@/drizzle/schema";
 import type { Region } from "@/lib/action-items/types";
 import type { EngineContext } from "@/lib/context";
 import type { TaskEngine } from "@/lib/tasks/engine";
-import type { TaskType } from "@/lib/tasks/types";
+import { PLAIN_CALLBACK, type TaskType } from "@/lib/tasks/types";
 
 import type { OpenDraft } from "./drafts";
 import { writtenItems, type NoteItem } from "./items";
 import { planNote, type PlannedItem } from "./plan";
 import { tasksOfNote } from "./queries";
-
-export const PLAIN_CALLBACK = "Call back";
 
 export interface DeskNeeds extends Pick<EngineContext, "db" | "now"> {
   taskEngine: TaskEngine;

@@ -1,5 +1,5 @@
 import { formatNumber } from "@/lib/numbers/engine";
-import type { TaskPriority, TaskType } from "@/lib/tasks/types";
+import { PLAIN_CALLBACK, type TaskPriority, type TaskType } from "@/lib/tasks/types";
 
 import { alertId, moreDueId, type Round } from "./ids";
 import type { Alert } from "./types";
@@ -27,10 +27,11 @@ const HEADINGS: Record<TaskType, { alone: string; withName: string }> = {
 export function alertFor(task: DueTask, round: Round, region: string | undefined): Alert {
   const who = task.name ?? (task.number && formatNumber(task.number, region));
   const heading = who ? `${HEADINGS[task.type].withName} ${who}` : HEADINGS[task.type].alone;
+  const repeatsHeading = task.type === "callback" && task.title === PLAIN_CALLBACK;
   return {
     id: alertId(task, round),
     title: round === "second" ? `Still due: ${heading}` : heading,
-    body: task.title,
+    body: repeatsHeading ? "" : task.title,
     priority: task.priority,
     buttons: task.number ? "call" : "task",
   };

@@ -8,6 +8,7 @@ export type TaskType = Task["type"];
 export type TaskPriority = Task["priority"];
 
 export const TITLE_LIMIT = 120;
+export const PLAIN_CALLBACK = "Call back";
 export const PAST_TIME = "That time has passed. Pick a time in the future.";
 
 export const SNOOZE_MINUTES = [10, 30, 60] as const;

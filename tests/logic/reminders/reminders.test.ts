@@ -32,6 +32,11 @@ describe("ringing", () => {
     expect(titles(rig)).toEqual(["Still due: Call back (202) 555-0143"]);
   });
 
+  test("a callback with nothing more to say says Call back once", async () => {
+    const { rig } = await ringing({ title: "Call back" });
+    expect(rig.shade()).toMatchObject([{ title: "Call back (202) 555-0143", body: "" }]);
+  });
+
   test("a normal priority, or the switch turned off, rings once", async () => {
     const { rig } = await ringing({ type: "todo", number: null });
     expect(rig.shade()).toMatchObject([{ priority: "normal", actions: ["Snooze 10 min", "Done"] }]);
